@@ -1,0 +1,31 @@
+import type { Translations } from "../en";
+
+export const common: Translations["common"] = {
+  add: "Hinzufügen",
+  back: "Zurück",
+  cancel: "Abbrechen",
+  clear: "Leeren",
+  close: "Schließen",
+  delete: "Löschen",
+  done: "Fertig",
+  edit: "Bearbeiten",
+  loading: "Wird geladen",
+  noConnection: "Keine Verbindung",
+  openMenu: "Menü öffnen",
+  openSettings: "Einstellungen öffnen",
+  optional: "Optional",
+  retry: "Erneut versuchen",
+  save: "Speichern",
+  undo: "Rückgängig",
+  today: "Heute",
+  tomorrow: "Morgen",
+  yesterday: "Gestern",
+  days_one: "{{count}} Tag",
+  days_other: "{{count}} Tage",
+  discard: {
+    title: "Änderungen verwerfen?",
+    message: "Deine Eingaben sind noch nicht gespeichert.",
+    confirm: "Verwerfen",
+    cancel: "Weiter bearbeiten",
+  },
+};

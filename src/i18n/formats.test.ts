@@ -1,0 +1,30 @@
+import { afterEach, describe, expect, it, vi } from "vitest";
+import { FORMATS } from "./formats";
+
+afterEach(() => {
+  vi.unstubAllEnvs();
+});
+
+describe("FORMATS", () => {
+  it.each([
+    ["en", "Saturday, 25 April"],
+    ["de", "Samstag, 25. April"],
+  ])("writes a weekday and date in %s", (locale, expected) => {
+    expect(FORMATS[locale].formatWeekdayDayMonth("2026-04-25")).toBe(expected);
+  });
+
+  it.each([
+    ["en", "€1,044.90"],
+    ["de", "1.044,90\u00a0€"],
+  ])("writes a price in %s", (locale, expected) => {
+    expect(FORMATS[locale].formatPrice(104_490)).toBe(expected);
+  });
+
+  it.each(["America/Bogota", "Pacific/Auckland"])("keeps the calendar day in %s", async (zone) => {
+    vi.stubEnv("TZ", zone);
+    vi.resetModules();
+    const reloadedModule = await import("./formats");
+
+    expect(reloadedModule.FORMATS.en.formatFullDate("1990-05-12")).toBe("12 May 1990");
+  });
+});

@@ -1,0 +1,5 @@
+export type AddressBookAccess = "full" | "limited" | "denied";
+
+export interface AddressBook {
+  requestAccess(): Promise<AddressBookAccess>;
+}
