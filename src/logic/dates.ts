@@ -1,0 +1,118 @@
+import { Temporal } from "temporal-polyfill";
+
+// Calendar dates are YYYY-MM-DD strings: they have no time zone and compare with < and >.
+
+export const MS_PER_DAY = 86_400_000;
+const COMMON_YEAR_MONTH_LENGTHS = [31, 28, 31, 30, 31, 30, 31, 31, 30, 31, 30, 31];
+
+/** `month` is 1 to 12. */
+export interface MonthDay {
+  month: number;
+  day: number;
+}
+
+export interface DateParts extends MonthDay {
+  year: number;
+}
+
+export function parseDate(date: string): DateParts {
+  return {
+    year: Number(date.slice(0, 4)),
+    month: Number(date.slice(5, 7)),
+    day: Number(date.slice(8, 10)),
+  };
+}
+
+function padTwoDigits(value: number): string {
+  return value < 10 ? `0${value}` : `${value}`;
+}
+
+export function formatDate({ year, month, day }: DateParts): string {
+  return `${year}-${padTwoDigits(month)}-${padTwoDigits(day)}`;
+}
+
+export function addDays(date: string, dayCount: number): string {
+  return new Date(Date.parse(date) + dayCount * MS_PER_DAY).toISOString().slice(0, 10);
+}
+
+/** Negative when `to` is before `from`. */
+export function getDaysBetween(from: string, to: string): number {
+  return (Date.parse(to) - Date.parse(from)) / MS_PER_DAY;
+}
+
+/** Comparator for ascending order. */
+export function compareDates(first: string, second: string): number {
+  if (first === second) return 0;
+  return first < second ? -1 : 1;
+}
+
+/** Returns 0 when `month` is outside 1 to 12. */
+export function getDaysInMonth(year: number, month: number): number {
+  const isLeapYear = year % 4 === 0 && (year % 100 !== 0 || year % 400 === 0);
+  return month === 2 && isLeapYear ? 29 : (COMMON_YEAR_MONTH_LENGTHS[month - 1] ?? 0);
+}
+
+/** 29 February falls on the 28th in a common year. */
+export function getOccurrenceInYear({ month, day }: MonthDay, year: number): string {
+  return formatDate({ year, month, day: Math.min(day, getDaysInMonth(year, month)) });
+}
+
+/** The first occurrence on or after `today`. */
+export function getNextOccurrence(monthDay: MonthDay, today: string): string {
+  const { year } = parseDate(today);
+  const occurrence = getOccurrenceInYear(monthDay, year);
+  return occurrence >= today ? occurrence : getOccurrenceInYear(monthDay, year + 1);
+}
+
+const dateFormatsByTimeZone = new Map<string, Intl.DateTimeFormat | null>();
+
+function createDateFormat(timeZone: string): Intl.DateTimeFormat | null {
+  try {
+    return new Intl.DateTimeFormat("en-US", {
+      timeZone,
+      year: "numeric",
+      month: "2-digit",
+      day: "2-digit",
+    });
+  } catch {
+    return null;
+  }
+}
+
+/**
+ * Returns null when the runtime rejects `timeZone`, as Hermes does for some IANA aliases. Callers
+ * then use the system zone, which the account's zone follows.
+ */
+function getDateFormat(timeZone: string): Intl.DateTimeFormat | null {
+  let format = dateFormatsByTimeZone.get(timeZone);
+  if (format === undefined) {
+    format = createDateFormat(timeZone);
+    dateFormatsByTimeZone.set(timeZone, format);
+  }
+  return format;
+}
+
+/** The calendar date of `epochMs` in `timeZone`. Avoids Temporal because it runs per contact. */
+export function getLocalDate(epochMs: number, timeZone: string): string {
+  const format = getDateFormat(timeZone);
+  if (format === null) {
+    const date = new Date(epochMs);
+    return formatDate({
+      year: date.getFullYear(),
+      month: date.getMonth() + 1,
+      day: date.getDate(),
+    });
+  }
+  const [month, day, year] = format.format(epochMs).split("/");
+  return `${year}-${month}-${day}`;
+}
+
+/**
+ * Epoch milliseconds of `time` ("HH:MM") on `date` in `timeZone`. A skipped local time moves
+ * forward and a repeated one takes the first. Slow without a JIT: call it once per distinct date.
+ */
+export function getReminderInstant(date: string, time: string, timeZone: string): number {
+  const localDateTime = `${date}T${time}`;
+  if (getDateFormat(timeZone) === null) return Date.parse(localDateTime);
+  return Temporal.PlainDateTime.from(localDateTime).toZonedDateTime(timeZone).epochMilliseconds;
+}
