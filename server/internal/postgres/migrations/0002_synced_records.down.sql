@@ -1,0 +1,1 @@
+DROP TABLE tombstones, reminder_overrides, gifts, notes, occasions, contacts, settings;

@@ -1,0 +1,91 @@
+// Package postgres connects to the database, migrates it and receives its notifications.
+// The typed queries that sqlc generates from queries/ are in the db subpackage.
+package postgres
+
+//go:generate go tool -modfile=../../tools/sqlc.mod sqlc generate
+
+import (
+	"cmp"
+	"context"
+	"embed"
+	"errors"
+	"fmt"
+	"strings"
+	"time"
+
+	"github.com/golang-migrate/migrate/v4"
+	migratepgx "github.com/golang-migrate/migrate/v4/database/pgx/v5"
+	"github.com/golang-migrate/migrate/v4/source/iofs"
+	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgxpool"
+	"github.com/jackc/pgx/v5/stdlib"
+
+	"dearday/server/internal/postgres/db"
+)
+
+const (
+	defaultPoolSize       = 20
+	defaultConnectTimeout = 10 * time.Second
+)
+
+//go:embed migrations/*.sql
+var migrationFiles embed.FS
+
+// Open connects to databaseURL and applies pending migrations.
+func Open(ctx context.Context, databaseURL string) (*pgxpool.Pool, error) {
+	poolConfig, err := pgxpool.ParseConfig(databaseURL)
+	if err != nil {
+		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
+	}
+	// The pool's own default is as low as 4 connections.
+	if !strings.Contains(databaseURL, "pool_max_conns") {
+		poolConfig.MaxConns = defaultPoolSize
+	}
+	poolConfig.ConnConfig.ConnectTimeout = cmp.Or(poolConfig.ConnConfig.ConnectTimeout, defaultConnectTimeout)
+
+	pool, err := pgxpool.NewWithConfig(ctx, poolConfig)
+	if err != nil {
+		return nil, fmt.Errorf("create connection pool: %w", err)
+	}
+	if err := pool.Ping(ctx); err != nil {
+		pool.Close()
+		return nil, fmt.Errorf("connect to DATABASE_URL: %w", err)
+	}
+	if err := applyMigrations(pool); err != nil {
+		pool.Close()
+		return nil, fmt.Errorf("apply migrations: %w", err)
+	}
+	return pool, nil
+}
+
+func applyMigrations(pool *pgxpool.Pool) (err error) {
+	source, err := iofs.New(migrationFiles, "migrations")
+	if err != nil {
+		return err
+	}
+	driver, err := migratepgx.WithInstance(stdlib.OpenDB(*pool.Config().ConnConfig), &migratepgx.Config{})
+	if err != nil {
+		return err
+	}
+	defer func() { err = errors.Join(err, driver.Close()) }()
+
+	migrator, err := migrate.NewWithInstance("iofs", source, "pgx5", driver)
+	if err != nil {
+		return err
+	}
+	if err := migrator.Up(); !errors.Is(err, migrate.ErrNoChange) {
+		return err
+	}
+	return nil
+}
+
+// RunInTransaction commits if run returns nil, and rolls back otherwise.
+func RunInTransaction(ctx context.Context, pool *pgxpool.Pool, run func(*db.Queries) error) error {
+	return pgx.BeginFunc(ctx, pool, func(tx pgx.Tx) error { return run(db.New(tx)) })
+}
+
+// RunInSnapshot calls run in a read-only transaction whose queries all see the same committed state.
+func RunInSnapshot(ctx context.Context, pool *pgxpool.Pool, run func(*db.Queries) error) error {
+	options := pgx.TxOptions{IsoLevel: pgx.RepeatableRead, AccessMode: pgx.ReadOnly}
+	return pgx.BeginTxFunc(ctx, pool, options, func(tx pgx.Tx) error { return run(db.New(tx)) })
+}
