@@ -1,1 +1,1 @@
-DROP TABLE reminder_mails, reminders;
+DROP TABLE reminder_mails, reminders, reminder_schedules;
