@@ -1,4 +1,5 @@
 import { Temporal } from "temporal-polyfill";
+import { memoize } from "./collections";
 
 // Calendar dates are YYYY-MM-DD strings: they have no time zone and compare with < and >.
 
@@ -15,9 +16,13 @@ export interface DateParts extends MonthDay {
   year: number;
 }
 
+export function getYear(date: string): number {
+  return Number(date.slice(0, 4));
+}
+
 export function parseDate(date: string): DateParts {
   return {
-    year: Number(date.slice(0, 4)),
+    year: getYear(date),
     month: Number(date.slice(5, 7)),
     day: Number(date.slice(8, 10)),
   };
@@ -40,12 +45,6 @@ export function getDaysBetween(from: string, to: string): number {
   return (Date.parse(to) - Date.parse(from)) / MS_PER_DAY;
 }
 
-/** Comparator for ascending order. */
-export function compareDates(first: string, second: string): number {
-  if (first === second) return 0;
-  return first < second ? -1 : 1;
-}
-
 /** Returns 0 when `month` is outside 1 to 12. */
 export function getDaysInMonth(year: number, month: number): number {
   const isLeapYear = year % 4 === 0 && (year % 100 !== 0 || year % 400 === 0);
@@ -59,14 +58,16 @@ export function getOccurrenceInYear({ month, day }: MonthDay, year: number): str
 
 /** The first occurrence on or after `today`. */
 export function getNextOccurrence(monthDay: MonthDay, today: string): string {
-  const { year } = parseDate(today);
+  const year = getYear(today);
   const occurrence = getOccurrenceInYear(monthDay, year);
   return occurrence >= today ? occurrence : getOccurrenceInYear(monthDay, year + 1);
 }
 
-const dateFormatsByTimeZone = new Map<string, Intl.DateTimeFormat | null>();
-
-function createDateFormat(timeZone: string): Intl.DateTimeFormat | null {
+/**
+ * Returns null when the runtime rejects `timeZone`, as Hermes does for some IANA aliases. Callers
+ * then use the system zone, which the account's zone follows.
+ */
+const getDateFormat = memoize((timeZone: string): Intl.DateTimeFormat | null => {
   try {
     return new Intl.DateTimeFormat("en-US", {
       timeZone,
@@ -77,20 +78,7 @@ function createDateFormat(timeZone: string): Intl.DateTimeFormat | null {
   } catch {
     return null;
   }
-}
-
-/**
- * Returns null when the runtime rejects `timeZone`, as Hermes does for some IANA aliases. Callers
- * then use the system zone, which the account's zone follows.
- */
-function getDateFormat(timeZone: string): Intl.DateTimeFormat | null {
-  let format = dateFormatsByTimeZone.get(timeZone);
-  if (format === undefined) {
-    format = createDateFormat(timeZone);
-    dateFormatsByTimeZone.set(timeZone, format);
-  }
-  return format;
-}
+});
 
 /** The calendar date of `epochMs` in `timeZone`. Avoids Temporal because it runs per contact. */
 export function getLocalDate(epochMs: number, timeZone: string): string {

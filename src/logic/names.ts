@@ -1,3 +1,6 @@
+import { groupBy } from "./collections";
+import type { Contact, Relation } from "./records";
+
 // A name containing one of these words describes a role or a group, so no single word can replace it.
 const ROLE_WORDS = new Set(
   `oma omi opa opi uroma uropa großmutter großvater mama mami mutti mutter papa papi vati vater
@@ -55,4 +58,24 @@ export function getShortName(name: string): string {
   const [firstWord = "", secondWord = ""] = splitWords(name);
   const candidate = firstWord.endsWith(",") ? secondWord : firstWord;
   return isGivenName(candidate) ? candidate : name;
+}
+
+/** Per contact the first that no other shares: the short name, the whole name, or that with the relation. */
+export function getDistinctNameById(
+  contacts: readonly Contact[],
+  formatRelation: (relation: Relation) => string,
+): Map<string, string> {
+  const entries = contacts.map((contact) => ({ contact, shortName: getShortName(contact.name) }));
+  const entriesByShortName = groupBy(entries, ({ shortName }) => shortName.toLowerCase());
+  const contactsByName = groupBy(contacts, ({ name }) => name.toLowerCase());
+
+  function getDistinctName({ name, relation }: Contact, shortName: string): string {
+    if (entriesByShortName.get(shortName.toLowerCase())?.length === 1) return shortName;
+    if (contactsByName.get(name.toLowerCase())?.length === 1) return name;
+    return `${name} (${formatRelation(relation)})`;
+  }
+
+  return new Map(
+    entries.map(({ contact, shortName }) => [contact.id, getDistinctName(contact, shortName)]),
+  );
 }

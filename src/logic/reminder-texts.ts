@@ -1,0 +1,77 @@
+import type { TFunction } from "i18next";
+import { isBirthdayOccasion } from "./birthdays";
+import { memoize } from "./collections";
+import { getDaysBetween } from "./dates";
+import { getDistinctNameById } from "./names";
+import type { Contact, Draft, Occasion, OccasionKind, Relation } from "./records";
+import type { OccurrenceReminder, Reminder } from "./reminders";
+
+export interface ReminderFormatter {
+  /** The contact's short name, or a longer one where another contact shares it. */
+  formatName(contact: Contact): string;
+  /** A text that is true on the reminder's date. It names no note and no gift. */
+  formatText(reminder: Reminder): string;
+}
+
+/** The user's own title, else the name of the occasion's kind. */
+export function getOccasionTitle(t: TFunction, occasion: Pick<Occasion, "kind" | "title">): string {
+  return occasion.title || t(`labels.occasionKind.${occasion.kind}`);
+}
+
+// Only the English texts use this. The German ones need no genitive, so they fit every name.
+function getEnglishPossessive(name: string): string {
+  return name.endsWith("s") ? `${name}'` : `${name}'s`;
+}
+
+function getTextVariant(occasion: Draft<Occasion>): OccasionKind | "titled" {
+  return occasion.title === "" || isBirthdayOccasion(occasion) ? occasion.kind : "titled";
+}
+
+/** `contacts` are all of the account's contacts: they decide which short names are ambiguous. */
+export function createReminderFormatter(
+  t: TFunction,
+  contacts: readonly Contact[],
+): ReminderFormatter {
+  const formatRelation = memoize((relation: Relation): string => t(`labels.relation.${relation}`));
+  const namesById = getDistinctNameById(contacts, formatRelation);
+  const formatDaysAhead = memoize((count: number): string => {
+    if (count === 0) return t("reminders.when.today");
+    return count === 1
+      ? t("reminders.when.tomorrow")
+      : t("reminders.when.inDays", { dayCount: count });
+  });
+  const giftPrompt = t("reminders.giftPrompt");
+
+  function formatName(contact: Contact): string {
+    return namesById.get(contact.id) ?? contact.name;
+  }
+
+  function formatOccurrenceText({ type, contact, date, occurrence }: OccurrenceReminder): string {
+    const name = formatName(contact);
+    const possessive = getEnglishPossessive(name);
+    const { occasion, yearCount } = occurrence;
+    const variant = getTextVariant(occasion);
+    if (type === "occasion" && yearCount !== null) {
+      if (variant === "birthday") return t("reminders.turnsAge", { name, age: yearCount });
+      if (variant === "anniversary") {
+        return t("reminders.anniversaryYears", { name, possessive, count: yearCount });
+      }
+    }
+    const when = formatDaysAhead(getDaysBetween(date, occurrence.date));
+    const text = t(`reminders.occasion.${variant}`, {
+      name,
+      possessive,
+      when,
+      title: occasion.title,
+    });
+    return type === "gift_search" ? `${text}. ${giftPrompt}` : text;
+  }
+
+  function formatText(reminder: Reminder): string {
+    if (reminder.type === "call")
+      return t("reminders.call", { name: formatName(reminder.contact) });
+    return formatOccurrenceText(reminder);
+  }
+
+  return { formatName, formatText };
+}
