@@ -1,0 +1,52 @@
+import { z } from "zod";
+import type { Change, Edit } from "@/logic/records";
+import { errorCodeValues } from "../api/schema.gen";
+
+const changeEnvelopeSchema = z.object({
+  type: z.string(),
+  record: z.object({ id: z.string(), updated_at: z.string() }),
+});
+
+export const localRecordSchema = z.object({
+  // The record's own fields are not validated: a rejected change is stored with invalid ones.
+  change: z.custom<Change>((value) => changeEnvelopeSchema.safeParse(value).success),
+  /** True until the server has acknowledged `change`. A rejected change stays pending. */
+  isPending: z.boolean(),
+  /** The `updated_at` of the server's version, or null when the server is not known to have one. */
+  serverUpdatedAt: z.string().nullable(),
+  rejection: z
+    .object({
+      code: z.enum(errorCodeValues),
+      field: z.string().optional(),
+      limit: z.number().optional(),
+    })
+    .optional(),
+});
+
+/** The phone's version of one record, or its tombstone, with its sync state. */
+export type LocalRecord = z.infer<typeof localRecordSchema>;
+
+/** Returns `<record type>:<id>`, which a record shares with its tombstone. */
+export function getRecordKey(change: Edit): string {
+  const recordType = change.type === "tombstone" ? change.record.record_type : change.type;
+  return `${recordType}:${change.record.id}`;
+}
+
+/** Returns the record key of a child record's contact, else null. */
+export function getParentKey({ record }: Edit): string | null {
+  return "contact_id" in record ? `contact:${record.contact_id}` : null;
+}
+
+export function isContactTombstone(change: Edit): boolean {
+  return change.type === "tombstone" && change.record.record_type === "contact";
+}
+
+export function getUpdatedAtMs(change: Change): number {
+  return Date.parse(change.record.updated_at);
+}
+
+export function stampEdit(edit: Edit, updatedAtMs: number): Change {
+  const record = { ...edit.record, updated_at: new Date(updatedAtMs).toISOString() };
+  // TypeScript loses the correlation between `type` and `record` in a spread.
+  return { type: edit.type, record } as Change;
+}

@@ -1,0 +1,42 @@
+import type { Change } from "@/logic/records";
+import type { ErrorCode } from "../api/api-error";
+import { getRecordKey } from "./local-record";
+import { deleteChildren, type ReadonlyRecordTable } from "./record-table";
+import type { Replica } from "./replica";
+
+/** A change that the server refused. Editing the record again queues the correction. */
+export interface RejectedChange {
+  key: string;
+  change: Change;
+  code: ErrorCode;
+  field?: string;
+  /** Set with `limit_exceeded`. */
+  limit?: number;
+}
+
+export function listRejectedChanges(table: ReadonlyRecordTable): RejectedChange[] {
+  return table
+    .listPending()
+    .flatMap(({ change, rejection }) =>
+      rejection ? { key: getRecordKey(change), change, ...rejection } : [],
+    );
+}
+
+/** Removes a record that the server never stored. Otherwise the next pull restores its version. */
+export function discardRejectedChange(replica: Replica, key: string): void {
+  const local = replica.table.get(key);
+  if (!local?.rejection) return;
+  const { change, serverUpdatedAt } = local;
+
+  // The server always has a settings record.
+  if (serverUpdatedAt === null && change.type !== "settings") {
+    replica.updateRecords((table) => {
+      deleteChildren(table, new Set([key]));
+      table.delete(key);
+    });
+    return;
+  }
+  // The cursor is stored first, so that an interruption cannot leave the discarded content as synced.
+  replica.updateCheckpoint({ cursor: 0 });
+  replica.updateRecords((table) => table.set({ change, isPending: false, serverUpdatedAt }));
+}

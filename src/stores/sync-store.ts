@@ -1,0 +1,86 @@
+import { replaceEqualDeep } from "@tanstack/react-query";
+import { createStore, type StoreApi } from "zustand/vanilla";
+import {
+  discardRejectedChange,
+  listRejectedChanges,
+  type RejectedChange,
+} from "@/services/sync/rejected-changes";
+import type { Replica } from "@/services/sync/replica";
+
+/** `failed` means that the last attempt failed or that `rejectedChanges` is not empty. */
+export type SyncStatus = "saved" | "saving" | "offline" | "failed" | "storage_failed";
+
+/** The inputs of the status that the replica does not hold. */
+export interface SyncConditions {
+  isOnline: boolean;
+  hasSyncFailed: boolean;
+  hasStorageFailed: boolean;
+}
+
+interface SyncProgress {
+  /** The changes that the server has not stored, rejected ones included. */
+  pendingCount: number;
+  rejectedChanges: readonly RejectedChange[];
+  hasCompletedFirstPull: boolean;
+  /** The server revision that the local records equal, or null while they equal none. */
+  syncedRevision: number | null;
+}
+
+interface SyncSummary extends SyncProgress {
+  status: SyncStatus;
+  isOnline: boolean;
+}
+
+export interface SyncState extends SyncSummary {
+  /** Retries storage and syncs. Resolves after one attempt and never rejects: read the state. */
+  syncNow(): Promise<void>;
+  discardChange(key: RejectedChange["key"]): void;
+}
+
+export function createSyncStore(
+  replica: Replica,
+  conditions: StoreApi<SyncConditions>,
+  syncNow: () => Promise<void>,
+): StoreApi<SyncState> {
+  function getSummary(): SyncSummary {
+    const progress = getProgress(replica);
+    const status = getStatus(conditions.getState(), progress);
+    return { ...progress, status, isOnline: conditions.getState().isOnline };
+  }
+
+  const store = createStore<SyncState>(() => ({
+    ...getSummary(),
+    syncNow,
+    discardChange(key) {
+      discardRejectedChange(replica, key);
+      void syncNow();
+    },
+  }));
+
+  function updateSummary(): void {
+    store.setState((state) => replaceEqualDeep(state, { ...state, ...getSummary() }));
+  }
+  replica.subscribe(updateSummary);
+  conditions.subscribe(updateSummary);
+
+  return store;
+}
+
+function getProgress(replica: Replica): SyncProgress {
+  const { cursor, knownRevision, hasCompletedFirstPull } = replica.getCheckpoint();
+  const pendingCount = replica.table.listPending().length;
+  const isSynced = hasCompletedFirstPull && pendingCount === 0 && cursor === knownRevision;
+  return {
+    pendingCount,
+    rejectedChanges: listRejectedChanges(replica.table),
+    hasCompletedFirstPull,
+    syncedRevision: isSynced ? cursor : null,
+  };
+}
+
+function getStatus(conditions: SyncConditions, progress: SyncProgress): SyncStatus {
+  if (conditions.hasStorageFailed) return "storage_failed";
+  if (!conditions.isOnline) return "offline";
+  if (conditions.hasSyncFailed || progress.rejectedChanges.length > 0) return "failed";
+  return progress.syncedRevision === null ? "saving" : "saved";
+}
