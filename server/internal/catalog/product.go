@@ -4,7 +4,6 @@ package catalog
 import (
 	"errors"
 	"fmt"
-	"net/url"
 	"strconv"
 	"strings"
 	"unicode"
@@ -47,8 +46,8 @@ func convertRow(row feed.Row, options Options, classifier *classify.Classifier) 
 		Partner:     options.Partner,
 		Title:       truncateText(strings.ReplaceAll(feed.ExtractText(row.Title), "\n", " "), maxTitleLength),
 		Description: truncateText(feed.ExtractText(row.Description), maxDescriptionLength),
-		DeeplinkURL: findWebURL(row.Link),
-		ImageURL:    findWebURL(row.ImageLinks...),
+		DeeplinkURL: parseDeeplink(row.Link),
+		ImageURL:    findImageURL(row.ImageLinks),
 		Popularity:  parsePopularity(row.Popularity),
 	}
 	if skipped := validateRow(row, product); skipped != nil {
@@ -112,17 +111,6 @@ func getPriceSkipReason(err error) SkipReason {
 	default:
 		return SkipInvalidPrice
 	}
-}
-
-// findWebURL returns the first candidate that is an absolute http or https URL, or "".
-func findWebURL(candidates ...string) string {
-	for _, candidate := range candidates {
-		parsed, err := url.Parse(strings.ReplaceAll(candidate, " ", "%20"))
-		if err == nil && parsed.Hostname() != "" && (parsed.Scheme == "http" || parsed.Scheme == "https") {
-			return parsed.String()
-		}
-	}
-	return ""
 }
 
 func parsePopularity(text string) *float64 {

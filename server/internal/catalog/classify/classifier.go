@@ -87,9 +87,9 @@ func (c *Classifier) ClassifyProduct(input Input) Result {
 		return Result{IsExcluded: true}
 	}
 
-	category, impliedInterests := c.findCategory(product)
-	result := Result{Category: cmp.Or(category, input.DefaultCategory), Interests: []string{}}
-	for _, interest := range c.findInterests(product, result.Category, impliedInterests) {
+	category, impliedInterests := c.findCategory(product, input.DefaultCategory)
+	result := Result{Category: category, Interests: []string{}}
+	for _, interest := range c.findInterests(product, category, impliedInterests) {
 		result.Interests = append(result.Interests, interest.Slug)
 		result.Category = cmp.Or(result.Category, interest.Categories[0])
 	}
@@ -100,7 +100,7 @@ func (c *Classifier) ClassifyProduct(input Input) Result {
 	return result
 }
 
-func (c *Classifier) findCategory(product features) (slug string, impliedInterests []string) {
+func (c *Classifier) findCategory(product features, defaultSlug string) (slug string, impliedInterests []string) {
 	if category, exists := product.lineage.findDeepestRule(c.rules.Categories); exists {
 		return category.Slug, nil
 	}
@@ -108,6 +108,11 @@ func (c *Classifier) findCategory(product features) (slug string, impliedInteres
 	for _, words := range slices.Concat(product.categoryWords, titleTexts) {
 		if matches := c.categoryMatcher.matchWords(words); matches != 0 {
 			category := c.rules.Categories[matches.getFirstIndex()]
+			return category.Slug, category.Interests
+		}
+	}
+	for _, category := range c.rules.Categories {
+		if category.Slug == defaultSlug {
 			return category.Slug, category.Interests
 		}
 	}

@@ -40,7 +40,8 @@ age_bands:
       board_game board_games card_game card_games jigsaw* chess
 
 # When the keywords of several categories match, the first category wins. Food comes last because its
-# words also name colours, scents and purposes ("coffee mug"). A keyword match also assigns `interests`.
+# words also name colours, scents and purposes ("coffee mug"). A product that gets its category by
+# keyword or by default also gets the category's `interests`.
 categories:
   - slug: experiences
     taxonomy: [499969]

@@ -1,1 +1,1 @@
-DROP TABLE suggestion_views, products;
+DROP TABLE suggestion_pages, products;

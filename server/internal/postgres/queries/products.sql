@@ -1,2 +1,38 @@
--- name: ExportSuggestionViews :many
-SELECT product_id, contact_id, shown_at FROM suggestion_views WHERE user_id = @user_id ORDER BY shown_at, product_id;
+-- name: LockPartner :exec
+-- Serialises imports of one partner, which would otherwise deactivate each other's products or deadlock.
+SELECT pg_advisory_xact_lock(hashtextextended('partner:' || @partner::text, 0));
+
+-- name: UpsertProducts :batchexec
+INSERT INTO products (
+    id, partner, title, description, category, price_cents, min_age, max_age, interests,
+    image_url, deeplink_url, active, popularity, feed_position, import_id
+) VALUES (
+    @id, @partner, @title, @description, @category, @price_cents, @min_age, @max_age, @interests,
+    @image_url, @deeplink_url, true, @popularity, @feed_position, @import_id
+)
+ON CONFLICT (id) DO UPDATE SET
+    title = excluded.title, description = excluded.description, category = excluded.category,
+    price_cents = excluded.price_cents, min_age = excluded.min_age, max_age = excluded.max_age,
+    interests = excluded.interests, image_url = excluded.image_url, deeplink_url = excluded.deeplink_url,
+    active = true, popularity = excluded.popularity, feed_position = excluded.feed_position,
+    import_id = excluded.import_id;
+
+-- name: DeactivateAbsentProducts :execrows
+UPDATE products SET active = false WHERE partner = @partner AND active AND import_id <> @import_id;
+
+-- name: ListRankableProducts :many
+SELECT id, partner, category, price_cents, min_age, max_age, interests,
+    (row_number() OVER (PARTITION BY partner ORDER BY popularity DESC NULLS LAST, feed_position))::integer AS sales_rank
+FROM products
+WHERE active;
+
+-- name: ListActiveProducts :many
+-- Keeps the order of ids.
+SELECT id, partner, title, description, category, price_cents, min_age, max_age, interests, deeplink_url
+FROM products
+WHERE id = ANY(@ids::text[]) AND active
+ORDER BY array_position(@ids::text[], id);
+
+-- name: GetProductImageURL :one
+-- Includes inactive products, because a gift keeps showing its product's image.
+SELECT image_url FROM products WHERE id = @id AND image_url <> '';
