@@ -6,5 +6,6 @@ export interface Clipboard {
 }
 
 export const nativeClipboard: Clipboard = {
-  copyText: (text) => setStringAsync(text),
+  // The native modules never resolve to false: Android rejects when it has no clipboard service.
+  copyText: (text) => setStringAsync(text).catch(() => false),
 };

@@ -1,6 +1,7 @@
 import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import type { ComponentType, ReactNode } from "react";
 import { Platform, StyleSheet } from "react-native";
+import { MIN_YEAR } from "@/logic/limits";
 
 /** The `Date` values are read and written in the phone's local time. */
 export interface PickerOptions {
@@ -44,14 +45,17 @@ function IosPicker({
 }
 
 function openAndroidDialog(options: PickerOptions): Promise<Date | null> {
-  return new Promise((resolve) => {
+  return new Promise((resolve, reject) => {
     DateTimePickerAndroid.open({
       ...options,
+      // With maximumDate alone, the dialog clamps the selection to 1970 and later.
+      minimumDate: options.minimumDate ?? new Date(MIN_YEAR, 0, 1),
       // The calendar display would show the weekdays of a placeholder year.
       display: options.mode === "date" ? "spinner" : "default",
       is24Hour: true,
       onValueChange: (_event, value) => resolve(value),
       onDismiss: () => resolve(null),
+      onError: reject,
     });
   });
 }
