@@ -3,19 +3,25 @@ import { fireEvent, render, screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
 import { nativeDatePicker } from "./date-picker";
 
+jest.mock("@react-native-community/datetimepicker", () => ({
+  __esModule: true,
+  default: "DateTimePicker",
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
+
 const OPTIONS = { mode: "date", value: new Date(1990, 4, 12), maximumDate: new Date(2026, 3, 20) };
 const SELECTED_DATE = new Date(1941, 2, 8);
 
 if (Platform.OS === "ios") {
   const { InlinePicker } = nativeDatePicker;
 
-  it("reports the date of a native change event", () => {
+  it("reports the selected date", () => {
     const onChange = jest.fn();
     render(
       <InlinePicker {...OPTIONS} languageTag="de-DE" colorScheme="dark" onChange={onChange} />,
     );
 
-    fireEvent(screen.root, "change", { nativeEvent: { timestamp: SELECTED_DATE.getTime() } });
+    fireEvent(screen.root, "valueChange", {}, SELECTED_DATE);
 
     expect(onChange).toHaveBeenCalledWith(SELECTED_DATE);
   });
@@ -30,7 +36,7 @@ if (Platform.OS === "ios") {
 }
 
 if (Platform.OS === "android") {
-  const openNativeDialog = jest.spyOn(DateTimePickerAndroid, "open");
+  const openNativeDialog = DateTimePickerAndroid.open;
 
   it("resolves to the selected date", async () => {
     openNativeDialog.mockImplementation(({ onValueChange }) => onValueChange({}, SELECTED_DATE));
