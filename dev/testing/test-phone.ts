@@ -1,0 +1,83 @@
+import { onTestFinished } from "vitest";
+import type { StoreApi } from "zustand/vanilla";
+import type { Edit, Records } from "@/logic/records";
+import { type AppStores, createAppStores } from "@/stores/app-stores";
+import type { ApplyEditsResult } from "@/stores/records-store";
+import type { StoreServices } from "@/stores/store-services";
+import { FIXED_CODE } from "../demo/demo-login";
+import {
+  createFakeKeyValueStorage,
+  type FakeKeyValueStorage,
+} from "../fakes/fake-key-value-storage";
+import { createFakeNetworkMonitor, type FakeNetworkMonitor } from "../fakes/fake-network-monitor";
+import { createFakeTokenStorage } from "../fakes/fake-token-storage";
+
+export interface TestPhoneServices extends StoreServices {
+  keyValueStorage: FakeKeyValueStorage;
+  networkMonitor: FakeNetworkMonitor;
+}
+
+/** The app's data layer on fake storage, for Vitest. It stops when the test finishes. */
+export interface TestPhone extends AppStores {
+  services: TestPhoneServices;
+  getRecords(): Records;
+  applyEdits(...edits: Edit[]): ApplyEditsResult;
+  setOnline(isOnline: boolean): void;
+  syncNow(): Promise<void>;
+  /** Signs in with the fixed development code and completes one sync attempt. */
+  signIn(email: string): Promise<void>;
+  /** Stops this instance after its queued writes, and starts another on the same services. */
+  restart(): Promise<TestPhone>;
+}
+
+export async function startTestPhone(
+  overrides: Pick<StoreServices, "fetch" | "openSocket" | "clock"> & Partial<TestPhoneServices>,
+): Promise<TestPhone> {
+  const services: TestPhoneServices = {
+    apiUrl: "http://api.test",
+    keyValueStorage: createFakeKeyValueStorage(),
+    tokenStorage: createFakeTokenStorage(),
+    networkMonitor: createFakeNetworkMonitor(),
+    device: { getLocale: () => "en", getTimeZone: () => "Europe/Berlin" },
+    crashReporter: { reportError() {} },
+    ...overrides,
+  };
+  const stores = createAppStores(services);
+  const stopStores = stores.start();
+  onTestFinished(stopStores);
+  await waitForState(stores.session, ({ status }) => status !== "loading");
+
+  const { syncNow } = stores.sync.getState();
+  return {
+    ...stores,
+    services,
+    syncNow,
+    getRecords: () => stores.records.getState().records,
+    applyEdits: (...edits) => stores.records.getState().applyEdits(edits),
+    setOnline: services.networkMonitor.setOnline,
+    async signIn(email) {
+      await stores.api.requestCode({ email });
+      await stores.session.getState().verifyCode({ email, code: FIXED_CODE });
+      await syncNow();
+    },
+    async restart() {
+      stopStores();
+      await stores.flushStorage();
+      return startTestPhone(services);
+    },
+  };
+}
+
+export function waitForState<TState>(
+  store: StoreApi<TState>,
+  predicate: (state: TState) => boolean,
+): Promise<void> {
+  if (predicate(store.getState())) return Promise.resolve();
+  return new Promise((resolve) => {
+    const unsubscribe = store.subscribe((state) => {
+      if (!predicate(state)) return;
+      unsubscribe();
+      resolve();
+    });
+  });
+}
