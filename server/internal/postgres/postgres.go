@@ -89,3 +89,12 @@ func RunInSnapshot(ctx context.Context, pool *pgxpool.Pool, run func(*db.Queries
 	options := pgx.TxOptions{IsoLevel: pgx.RepeatableRead, AccessMode: pgx.ReadOnly}
 	return pgx.BeginTxFunc(ctx, pool, options, func(tx pgx.Tx) error { return run(db.New(tx)) })
 }
+
+// ConvertRows applies convert to each row. The result is never nil, so it encodes as a JSON array.
+func ConvertRows[Row, Model any](rows []Row, convert func(Row) Model) []Model {
+	models := make([]Model, len(rows))
+	for index, row := range rows {
+		models[index] = convert(row)
+	}
+	return models
+}

@@ -1,0 +1,43 @@
+package app
+
+import (
+	"context"
+	"fmt"
+	"time"
+
+	"github.com/robfig/cron/v3"
+)
+
+// Job is scheduled work. Every instance runs every job, so Run must tolerate concurrent runs.
+type Job struct {
+	Name string
+	// Schedule is a cron expression in UTC.
+	Schedule string
+	Run      func(context.Context) error
+}
+
+func (a *App) addJob(name, schedule string, run func(context.Context) error) {
+	a.Jobs = append(a.Jobs, Job{Name: name, Schedule: schedule, Run: run})
+}
+
+// startJobs schedules the jobs. The returned function cancels the running ones and waits for them.
+func (a *App) startJobs(ctx context.Context) (stopJobs func(), err error) {
+	ctx, cancel := context.WithCancel(ctx)
+	scheduler := cron.New(cron.WithLocation(time.UTC), cron.WithChain(cron.SkipIfStillRunning(cron.DiscardLogger)))
+	for _, job := range a.Jobs {
+		_, err := scheduler.AddFunc(job.Schedule, func() {
+			if err := job.Run(ctx); err != nil && ctx.Err() == nil {
+				a.Logger.ErrorContext(ctx, "job failed", "job", job.Name, "error", err)
+			}
+		})
+		if err != nil {
+			cancel()
+			return nil, fmt.Errorf("schedule job %q: %w", job.Name, err)
+		}
+	}
+	scheduler.Start()
+	return func() {
+		cancel()
+		<-scheduler.Stop().Done()
+	}, nil
+}
