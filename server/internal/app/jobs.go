@@ -8,7 +8,7 @@ import (
 	"github.com/robfig/cron/v3"
 )
 
-// Job is scheduled work. Every instance runs every job, so Run must tolerate concurrent runs.
+// Job is scheduled work. Every instance runs every job, and a run can overlap the previous one.
 type Job struct {
 	Name string
 	// Schedule is a cron expression in UTC.
@@ -23,7 +23,7 @@ func (a *App) addJob(name, schedule string, run func(context.Context) error) {
 // startJobs schedules the jobs. The returned function cancels the running ones and waits for them.
 func (a *App) startJobs(ctx context.Context) (stopJobs func(), err error) {
 	ctx, cancel := context.WithCancel(ctx)
-	scheduler := cron.New(cron.WithLocation(time.UTC), cron.WithChain(cron.SkipIfStillRunning(cron.DiscardLogger)))
+	scheduler := cron.New(cron.WithLocation(time.UTC))
 	for _, job := range a.Jobs {
 		_, err := scheduler.AddFunc(job.Schedule, func() {
 			if err := job.Run(ctx); err != nil && ctx.Err() == nil {
