@@ -1,0 +1,82 @@
+import AxeBuilder from "@axe-core/playwright";
+import type { Page } from "@playwright/test";
+
+export async function waitForAssets(page: Page): Promise<void> {
+  await page.waitForFunction(() => {
+    // A lazy image outside the viewport never starts to load.
+    const visibleImages = [...document.images].filter((image) => {
+      const { top, bottom } = image.getBoundingClientRect();
+      return bottom > 0 && top < window.innerHeight;
+    });
+    return document.fonts.status === "loaded" && visibleImages.every((image) => image.complete);
+  });
+}
+
+/** Describes each element for which axe reports a serious or critical violation. */
+export async function findAccessibilityViolations(page: Page): Promise<string[]> {
+  // Legacy mode runs axe in the page itself. The default opens a second page, which takes the focus.
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ resultTypes: ["violations"] })
+    .analyze();
+  return violations
+    .filter(({ impact }) => impact === "serious" || impact === "critical")
+    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}\n${node.failureSummary}`));
+}
+
+/**
+ * Describes each text or control that crosses a side of the viewport, and each text that is wider
+ * than its box. Horizontal scroll views and text that ends in an ellipsis overflow by design.
+ */
+export function findHorizontalOverflow(page: Page): Promise<string[]> {
+  return page.evaluate(() => {
+    const TOLERANCE_PX = 1;
+    const CONTROL_SELECTOR = "input, textarea, button, [role=button]";
+    const viewportWidth = document.documentElement.clientWidth;
+
+    function hasOwnText(element: Element): boolean {
+      return [...element.childNodes].some(
+        (node) => node instanceof Text && node.data.trim() !== "",
+      );
+    }
+
+    function isShown(element: Element): boolean {
+      const isVisible = element.checkVisibility({
+        opacityProperty: true,
+        visibilityProperty: true,
+      });
+      return isVisible && !element.closest("[aria-hidden=true], [inert]");
+    }
+
+    function allowsOverflow(element: Element | null): boolean {
+      if (!element) {
+        return false;
+      }
+      const { overflowX, textOverflow } = getComputedStyle(element);
+      const isScrollable = overflowX === "auto" || overflowX === "scroll";
+      return isScrollable || textOverflow === "ellipsis" || allowsOverflow(element.parentElement);
+    }
+
+    function isOverflowing(element: Element): boolean {
+      const { left, right } = element.getBoundingClientRect();
+      const crossesViewportEdge = [0, viewportWidth].some(
+        (edge) => left < edge - TOLERANCE_PX && right > edge + TOLERANCE_PX,
+      );
+      const isWiderThanBox =
+        hasOwnText(element) && element.scrollWidth > element.clientWidth + TOLERANCE_PX;
+      return crossesViewportEdge || isWiderThanBox;
+    }
+
+    const descriptions = [...document.body.querySelectorAll("*")]
+      .filter((element) => hasOwnText(element) || element.matches(CONTROL_SELECTOR))
+      .filter((element) => isShown(element) && isOverflowing(element) && !allowsOverflow(element))
+      .map(
+        (element) =>
+          `<${element.localName}> ${element.ariaLabel ?? element.textContent?.slice(0, 80)}`,
+      );
+    const pageWidth = document.documentElement.scrollWidth;
+    return pageWidth > viewportWidth
+      ? [`The page is ${pageWidth} px wide.`, ...descriptions]
+      : descriptions;
+  });
+}

@@ -1,0 +1,56 @@
+import { importDemoFeeds } from "@dev/shop/import-feeds";
+import { createShopServer } from "@dev/shop/shop-server";
+import { type CleanupStack, createCleanupStack } from "@dev/support/cleanup-stack";
+import { closeServer, LOOPBACK_HOST, startListening } from "@dev/support/http-server";
+import { type ApiServer, startApiServer } from "./api-server";
+import { type MailSink, startMailSink } from "./mail-sink";
+import { createTestDatabase, type TestDatabase } from "./test-database";
+
+export interface Stack {
+  database: TestDatabase;
+  mailSink: MailSink;
+  shopUrl: string;
+  server: ApiServer;
+  /** Starts another server instance on the same database. `stop` ends it too. */
+  startServerInstance(environment?: Record<string, string>): Promise<ApiServer>;
+  /** Ends every process and drops the database. */
+  stop(): Promise<void>;
+}
+
+/** Starts the production server with its own database, a mail sink and the imported demo shop. */
+export async function startStack(): Promise<Stack> {
+  const cleanupStack = createCleanupStack();
+  try {
+    return await startServices(cleanupStack);
+  } catch (error) {
+    await cleanupStack.runCleanups();
+    throw error;
+  }
+}
+
+async function startServices({ addCleanup, runCleanups }: CleanupStack): Promise<Stack> {
+  const database = await createTestDatabase();
+  addCleanup(database.drop);
+
+  const mailSink = await startMailSink();
+  addCleanup(mailSink.stop);
+
+  const shopServer = createShopServer();
+  const shopUrl = `http://${LOOPBACK_HOST}:${await startListening(shopServer)}`;
+  addCleanup(() => closeServer(shopServer));
+
+  async function startServerInstance(environment?: Record<string, string>): Promise<ApiServer> {
+    const instance = await startApiServer({
+      databaseUrl: database.url,
+      smtpUrl: mailSink.url,
+      environment,
+    });
+    addCleanup(instance.kill);
+    return instance;
+  }
+
+  // Importing first puts the whole catalogue into the snapshot that the server loads at startup.
+  await importDemoFeeds(database.url, { checkoutOrigin: shopUrl, imageOrigin: shopUrl });
+  const server = await startServerInstance();
+  return { database, mailSink, shopUrl, server, startServerInstance, stop: runCleanups };
+}
