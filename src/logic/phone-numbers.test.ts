@@ -14,17 +14,16 @@ describe("getCallUrl", () => {
     ["＋４９ １７１ ３９２００１０", "tel:+491713920010"],
     ["Tel. 030 23125101 (ab 18 Uhr)", "tel:03023125101"],
     ["+1 202-555-0100 ext. 12", "tel:+12025550100"],
+    ["0171/3920010 / 030/23125101", "tel:01713920010"],
+    ["0049 (0)171 / 0392001", "tel:+491710392001"],
     ["116117", "tel:116117"],
   ])("converts %j to %s", (phone, expected) => {
     expect(getCallUrl(phone)).toBe(expected);
   });
 
-  it.each(["", "ask Anna", "+", "1 - ", "0171 3920010 / 030 23125101"])(
-    "returns null for %j",
-    (phone) => {
-      expect(getCallUrl(phone)).toBeNull();
-    },
-  );
+  it.each(["", "ask Anna", "+", "1 - ", "1".repeat(18)])("returns null for %j", (phone) => {
+    expect(getCallUrl(phone)).toBeNull();
+  });
 });
 
 describe("getMessageUrl", () => {

@@ -2,12 +2,15 @@ import { parseIncompletePhoneNumber, parsePhoneNumberFromString } from "libphone
 
 // Ends at the first letter, comma or semicolon, which starts a remark or an extension.
 const NUMBER_PATTERN = /[+\d][\d\s()[\]./\p{Pd}\p{Cf}]{2,}/u;
+// A slash usually follows the area code. After nine digits and before a zero, it separates two numbers.
+const FIRST_OF_TWO_PATTERN = /^(?:\D*\d){9,}?(?=\s*\/[\s(]*0)/;
 const DIALABLE_PATTERN = /^\+?\d{3,17}$/;
 
 /** Returns E.164 for a number with a country code, else its digits, or null without a number. */
 function normalizePhoneNumber(text: string): string | null {
   const numberText = NUMBER_PATTERN.exec(text.normalize("NFKC"))?.[0] ?? "";
-  const number = parseIncompletePhoneNumber(numberText).replace(/^00/, "+");
+  const firstNumberText = FIRST_OF_TWO_PATTERN.exec(numberText)?.[0] ?? numberText;
+  const number = parseIncompletePhoneNumber(firstNumberText).replace(/^00/, "+");
   if (!DIALABLE_PATTERN.test(number)) return null;
   // Parsing removes the trunk prefix in "+49 (0) 30", and keeps the zero that Italian numbers need.
   return parsePhoneNumberFromString(number)?.number ?? number;
