@@ -9,8 +9,9 @@ import type { Reminder, ReminderRecords } from "./reminders";
 export const OPEN_APP_NOTIFICATION_ID = "open-app";
 // Android suspends the alarms of unused apps, so the server must not rely on later notifications.
 const MAX_COVERAGE_DAYS = 30;
-// A lock screen shows about four lines: three texts, then the names of everyone else.
-const MAX_TEXT_COUNT = 3;
+// A lock screen shows about four lines. A fuller day gets two texts, then everyone else's name.
+const MAX_LINE_COUNT = 4;
+const SUMMARY_TEXT_COUNT = 2;
 const MAX_OTHER_NAME_COUNT = 12;
 
 /** The screen that a tap opens. */
@@ -70,9 +71,9 @@ function planDayNotifications(
   const othersLabel = t("reminders.others");
 
   function formatBody(reminders: readonly Reminder[]): string {
-    if (reminders.length <= MAX_TEXT_COUNT + 1) return reminders.map(formatText).join("\n");
-    const texts = reminders.slice(0, MAX_TEXT_COUNT).map(formatText);
-    const others = [...new Set(reminders.slice(MAX_TEXT_COUNT).map(({ contact }) => contact))];
+    if (reminders.length <= MAX_LINE_COUNT) return reminders.map(formatText).join("\n");
+    const texts = reminders.slice(0, SUMMARY_TEXT_COUNT).map(formatText);
+    const others = [...new Set(reminders.slice(SUMMARY_TEXT_COUNT).map(({ contact }) => contact))];
     const names = others.slice(0, MAX_OTHER_NAME_COUNT).map(formatName);
     if (others.length > names.length) names.push(`+${others.length - names.length}`);
     return [...texts, `${othersLabel} ${names.join(", ")}`].join("\n");

@@ -11,7 +11,7 @@ export const reminders: Translations["reminders"] = {
     anniversary: "Der Jahrestag von {{name}} ist {{when}}",
     name_day: "{{name}} hat {{when}} Namenstag",
     other: "Für {{name}} ist {{when}} ein besonderer Tag",
-    titled: "Bei {{name}} {{when}}: {{title}}",
+    titled: "{{name}}: {{title}} {{when}}",
   },
   turnsAge: "{{name}} wird heute {{age}}",
   anniversaryYears_one: "Der Jahrestag von {{name}} ist heute: {{count}} Jahr",
