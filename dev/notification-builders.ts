@@ -1,6 +1,8 @@
 import type { PlannedNotification } from "@/logic/notification-plan";
 
-export function buildPlannedNotification(fields: Partial<PlannedNotification> = {}): PlannedNotification {
+export function buildPlannedNotification(
+  fields: Partial<PlannedNotification> = {},
+): PlannedNotification {
   return {
     id: "reminders:2027-05-12",
     date: "2027-05-12",

@@ -1,6 +1,11 @@
 import type { PlannedNotification } from "@/logic/notification-plan";
 import type {
-  DeviceToken, NotificationLabels, NotificationPermission, NotificationResponse, PushGateway, TokenUploader,
+  DeviceToken,
+  NotificationLabels,
+  NotificationPermission,
+  NotificationResponse,
+  PushGateway,
+  TokenUploader,
 } from "@/services/notifications/push-gateway";
 
 export type DeliveredNotification = Omit<PlannedNotification, "date" | "dueAt">;
@@ -59,7 +64,8 @@ export function createFakePushGateway(options: FakePushGatewayOptions = {}): Fak
     calls,
     getPermission: async () => permission,
     getDeviceToken: async () => deviceToken,
-    listScheduled: async () => pending.map((notification) => ({ id: notification.id, notification })),
+    listScheduled: async () =>
+      pending.map((notification) => ({ id: notification.id, notification })),
     getLabels: () => labels,
     getPending: () => pending,
     getDelivered: () => delivered,
@@ -104,12 +110,17 @@ export function createFakePushGateway(options: FakePushGatewayOptions = {}): Fak
       calls.push({ method: "showTestNotification", argument: text });
       if (permission !== "granted") return;
       const id = `test:${calls.length}`;
-      setDelivered([...delivered, { ...text, id, target: { screen: "today" }, contactIds: [], hasCallActions: false }]);
+      setDelivered([
+        ...delivered,
+        { ...text, id, target: { screen: "today" }, contactIds: [], hasCallActions: false },
+      ]);
     },
 
     async dismissForDeletedContacts(existingContactIds) {
       calls.push({ method: "dismissForDeletedContacts", argument: existingContactIds });
-      setDelivered(delivered.filter(({ contactIds }) => contactIds.every((id) => existingContactIds.has(id))));
+      setDelivered(
+        delivered.filter(({ contactIds }) => contactIds.every((id) => existingContactIds.has(id))),
+      );
     },
 
     async clearAll() {

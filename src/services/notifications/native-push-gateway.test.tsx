@@ -3,7 +3,29 @@ import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
 import { createNativePushGateway } from "./native-push-gateway";
 
-jest.mock("expo-notifications");
+// jest-expo has no mock of the Android channel module, so the real package cannot be imported.
+jest.mock("expo-notifications", () => ({
+  AndroidImportance: { NONE: 2, HIGH: 6 },
+  DEFAULT_ACTION_IDENTIFIER: "expo.modules.notifications.actions.DEFAULT",
+  SchedulableTriggerInputTypes: { CALENDAR: "calendar", DATE: "date" },
+  addNotificationResponseReceivedListener: jest.fn(),
+  cancelAllScheduledNotificationsAsync: jest.fn(),
+  cancelScheduledNotificationAsync: jest.fn(),
+  clearLastNotificationResponse: jest.fn(),
+  dismissAllNotificationsAsync: jest.fn(),
+  dismissNotificationAsync: jest.fn(),
+  getAllScheduledNotificationsAsync: jest.fn(),
+  getDevicePushTokenAsync: jest.fn(),
+  getLastNotificationResponse: jest.fn(),
+  getNotificationChannelAsync: jest.fn(),
+  getPermissionsAsync: jest.fn(),
+  getPresentedNotificationsAsync: jest.fn(),
+  requestPermissionsAsync: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
+  setNotificationCategoryAsync: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  setNotificationHandler: jest.fn(),
+}));
 
 const native = jest.mocked(Notifications);
 const GRANTED = { status: "granted", granted: true, canAskAgain: true };
@@ -52,8 +74,12 @@ describe("permission", () => {
   });
 
   it("treats a blocked channel as denied on Android", async () => {
-    native.getNotificationChannelAsync.mockResolvedValue({ importance: Notifications.AndroidImportance.NONE });
-    expect(await gateway.getPermission()).toBe(Platform.select({ android: "denied", ios: "granted" }));
+    native.getNotificationChannelAsync.mockResolvedValue({
+      importance: Notifications.AndroidImportance.NONE,
+    });
+    expect(await gateway.getPermission()).toBe(
+      Platform.select({ android: "denied", ios: "granted" }),
+    );
   });
 
   it("creates the Android channel before the prompt", async () => {
@@ -93,13 +119,24 @@ describe("scheduling", () => {
     await gateway.schedule(buildPlannedNotification({ dueAt }));
     expect(getLastRequest().trigger).toEqual(
       Platform.select({
-        ios: { type: "calendar", repeats: false, year: 2027, month: 5, day: 12, hour: 9, minute: 30 },
+        ios: {
+          type: "calendar",
+          repeats: false,
+          year: 2027,
+          month: 5,
+          day: 12,
+          hour: 9,
+          minute: 30,
+        },
         android: { type: "date", date: dueAt, channelId: "reminders" },
       }),
     );
   });
 
-  it.each([[true, "call"], [false, undefined]])("maps hasCallActions %s to the category %s", async (hasCallActions, expected) => {
+  it.each([
+    [true, "call"],
+    [false, undefined],
+  ])("maps hasCallActions %s to the category %s", async (hasCallActions, expected) => {
     await gateway.schedule(buildPlannedNotification({ hasCallActions }));
     expect(getLastRequest().content.categoryIdentifier).toBe(expected);
   });
@@ -107,7 +144,10 @@ describe("scheduling", () => {
   it("lists the content of only those requests that this process scheduled", async () => {
     const notification = buildPlannedNotification({ id: "current" });
     await gateway.schedule(notification);
-    native.getAllScheduledNotificationsAsync.mockResolvedValue([getLastRequest(), { identifier: "earlier" }]);
+    native.getAllScheduledNotificationsAsync.mockResolvedValue([
+      getLastRequest(),
+      { identifier: "earlier" },
+    ]);
     expect(await gateway.listScheduled()).toEqual([
       { id: "current", notification },
       { id: "earlier", notification: null },
@@ -156,7 +196,12 @@ describe("responses", () => {
   beforeEach(() => listener.mockClear());
 
   it("reports a tap with the target that was scheduled", async () => {
-    const target = { screen: "gift_ideas", contactId: "anna", occasionId: "anna", occurrenceDate: "2027-05-12" };
+    const target = {
+      screen: "gift_ideas",
+      contactId: "anna",
+      occasionId: "anna",
+      occurrenceDate: "2027-05-12",
+    };
     await gateway.schedule(buildPlannedNotification({ target }));
     gateway.subscribeToResponses(listener);
     emitResponse({ ...buildResponse(), notification: { date: 1, request: getLastRequest() } });

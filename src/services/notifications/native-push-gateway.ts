@@ -3,8 +3,14 @@ import { Platform } from "react-native";
 import type { PlannedNotification } from "@/logic/notification-plan";
 import { type NotificationData, parseNotificationData } from "./notification-data";
 import {
-  CALL_ACTIONS, type DeviceToken, type NotificationLabels, type NotificationPermission,
-  type NotificationResponse, type NotificationText, type PushGateway, type TokenUploader,
+  CALL_ACTIONS,
+  type DeviceToken,
+  type NotificationLabels,
+  type NotificationPermission,
+  type NotificationResponse,
+  type NotificationText,
+  type PushGateway,
+  type TokenUploader,
 } from "./push-gateway";
 
 // iOS silently drops requests beyond 64; Android throws at 500 alarms.
@@ -33,7 +39,8 @@ async function getPermission(): Promise<NotificationPermission> {
   // with that status when notifications are switched off for the app.
   const { status, granted, canAskAgain } = await Notifications.getPermissionsAsync();
   if (status !== "granted") return canAskAgain && !granted ? "undetermined" : "denied";
-  const isChannelBlocked = (await getChannel())?.importance === Notifications.AndroidImportance.NONE;
+  const isChannelBlocked =
+    (await getChannel())?.importance === Notifications.AndroidImportance.NONE;
   return isChannelBlocked ? "denied" : "granted";
 }
 
@@ -117,7 +124,10 @@ async function dismissForDeletedContacts(existingContactIds: ReadonlySet<string>
   }
 }
 
-function parseResponse({ notification, actionIdentifier }: Notifications.NotificationResponse): NotificationResponse {
+function parseResponse({
+  notification,
+  actionIdentifier,
+}: Notifications.NotificationResponse): NotificationResponse {
   const action = CALL_ACTIONS.find((callAction) => callAction === actionIdentifier) ?? "open";
   return {
     id: `${notification.request.identifier}:${notification.date}:${action}`,
