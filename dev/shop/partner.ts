@@ -8,6 +8,8 @@ export interface Listing {
   priceCents: number;
   /** An icon name of @iconify-json/fluent-emoji. */
   emoji: string;
+  /** Replaces the automatic colour, for an icon that is too pale to stand out on every one. */
+  backgroundColor?: string;
 }
 
 /**

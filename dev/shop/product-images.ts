@@ -8,9 +8,9 @@ import type { ShopProduct } from "./shop-products";
 export const IMAGE_CONTENT_TYPE = "image/png";
 
 const CACHE_DIRECTORY = path.join(BUILD_DIRECTORY, "shop-images");
-const IMAGE_SIZE_PX = 800;
+const IMAGE_SIZE_PX = 720;
 // Icons are 32 units wide. The margin keeps them whole when the app crops the square to 3:2.
-const VIEW_BOX = "-16 -16 64 64";
+const VIEW_BOX = "-12 -12 56 56";
 
 interface IconSet {
   icons: Record<string, { body: string }>;

@@ -35,7 +35,8 @@ export const SHOP_PRODUCTS: readonly ShopProduct[] = PARTNERS.flatMap((partner) 
 ).map((product, index) => ({
   ...product,
   feedId: createSlug(product.title),
-  backgroundColor: BACKGROUND_COLORS[index % BACKGROUND_COLORS.length] as string,
+  backgroundColor:
+    product.backgroundColor ?? (BACKGROUND_COLORS[index % BACKGROUND_COLORS.length] as string),
 }));
 
 /** Returns the id that the importer assigns to `product`. */

@@ -141,6 +141,7 @@ export const ERLEBNISKISTE: Partner = {
           description: "A day at the kettle with a master brewer. For ages 18 and up.",
           priceCents: 9900,
           emoji: "clinking-beer-mugs",
+          backgroundColor: "#DDEBDF",
         },
       ],
     },

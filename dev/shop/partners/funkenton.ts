@@ -17,6 +17,7 @@ export const FUNKENTON: Partner = {
           description: "Forty hours of quiet on one charge.",
           priceCents: 19900,
           emoji: "headphone",
+          backgroundColor: "#F7EDC9",
         },
         {
           title: "Waterproof pocket speaker",
@@ -35,6 +36,7 @@ export const FUNKENTON: Partner = {
           description: "Plug it in and record a song or a podcast.",
           priceCents: 10900,
           emoji: "studio-microphone",
+          backgroundColor: "#F6E4D1",
         },
       ],
     },
@@ -226,6 +228,7 @@ export const FUNKENTON: Partner = {
           description: "A hundred remastered songs from 1959 to 1975.",
           priceCents: 3100,
           emoji: "optical-disk",
+          backgroundColor: "#F7EDC9",
         },
       ],
     },

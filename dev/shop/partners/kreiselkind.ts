@@ -30,6 +30,7 @@ export const KREISELKIND: Partner = {
           description: "Long muslin ears for small fists. For ages 0 to 3.",
           priceCents: 1790,
           emoji: "rabbit",
+          backgroundColor: "#F7EDC9",
         },
         {
           title: "Wooden stacking rainbow",
@@ -156,6 +157,7 @@ export const KREISELKIND: Partner = {
           description: "Two linen-finish decks with gilded edges.",
           priceCents: 1600,
           emoji: "joker",
+          backgroundColor: "#DDEBDF",
         },
       ],
     },

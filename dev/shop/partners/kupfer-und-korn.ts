@@ -47,6 +47,7 @@ export const KUPFER_UND_KORN: Partner = {
           description: "Grinds from powder to flakes, with a 25-year guarantee.",
           priceCents: 1750,
           emoji: "salt",
+          backgroundColor: "#F6E4D1",
         },
       ],
     },

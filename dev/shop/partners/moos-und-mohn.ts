@@ -89,6 +89,7 @@ export const MOOS_UND_MOHN: Partner = {
           description: "Mouth-blown, with a light and clear note.",
           priceCents: 2100,
           emoji: "wind-chime",
+          backgroundColor: "#F7DCE2",
         },
         {
           title: "Half-hour sandglass",
@@ -139,6 +140,7 @@ export const MOOS_UND_MOHN: Partner = {
           description: "Six kinds of oven-baked biscuits, without grain.",
           priceCents: 1690,
           emoji: "bone",
+          backgroundColor: "#F6E4D1",
         },
         {
           title: "Paw print casting kit",

@@ -41,6 +41,7 @@ export const SAMTSTUNDE: Partner = {
           description: "Six colours, with cocoa butter and no glitter.",
           priceCents: 1290,
           emoji: "bubbles",
+          backgroundColor: "#D5EEEC",
         },
         {
           title: "Coconut hair mask",

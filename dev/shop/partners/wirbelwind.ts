@@ -23,6 +23,7 @@ export const WIRBELWIND: Partner = {
           description: "Sixteen functions in a case the size of a matchbox.",
           priceCents: 2600,
           emoji: "wrench",
+          backgroundColor: "#F7EDC9",
         },
         {
           title: "Merino cycling jersey",
