@@ -51,13 +51,12 @@ function isGivenName(word: string): boolean {
   return /^\p{L}[\p{L}\p{M}-]+$/u.test(word) && !LEADING_WORDS.has(word.toLowerCase());
 }
 
-/** The given name where it is unmistakable ("Anna Berger", "Berger, Anna"), else the whole name. */
+/** The given name where it is unmistakable ("Anna" for "Anna Berger"), else the whole name. */
 export function getShortName(name: string): string {
   const lowerCaseWords = name.toLowerCase().split(/[\s.,]+/);
   if (lowerCaseWords.some((word) => ROLE_WORDS.has(word))) return name;
-  const [firstWord = "", secondWord = ""] = splitWords(name);
-  const candidate = firstWord.endsWith(",") ? secondWord : firstWord;
-  return isGivenName(candidate) ? candidate : name;
+  const [firstWord = ""] = splitWords(name);
+  return isGivenName(firstWord) ? firstWord : name;
 }
 
 /** Per contact the first that no other shares: the short name, the whole name, or that with the relation. */
