@@ -21,8 +21,8 @@ func (s *Service) RenewCoverage(ctx context.Context, userID, sessionID uuid.UUID
 	if err := validateCoverage(coverage); err != nil {
 		return err
 	}
-	now := s.now()
-	return postgres.RunInTransaction(ctx, s.pool, func(queries *db.Queries) error {
+	now := s.Now()
+	return postgres.RunInTransaction(ctx, s.Pool, func(queries *db.Queries) error {
 		if _, err := beginScheduleChange(ctx, queries, userID, now); err != nil {
 			return err
 		}

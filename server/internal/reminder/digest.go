@@ -57,7 +57,7 @@ func buildDigestContent(digest dailyDigest) email.Content {
 		// The reminders' texts say "today" and "in 14 days", so none appears without its date.
 		content.Title = fmt.Sprintf(texts.lateSubjectFormat, date)
 		content.Overline = texts.lateOverline
-		content.Introduction = fmt.Sprintf(texts.lateIntroductionFormat, date)
+		content.Introduction = texts.lateIntroduction
 	} else {
 		content.Title = formatSubject(texts, digest.reminders)
 		content.Overline = texts.overline

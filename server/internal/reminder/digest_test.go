@@ -36,7 +36,7 @@ func TestMailOmitsDoneCancelledAndLaterReminders(t *testing.T) {
 
 func TestMailUsesLanguageOfUser(t *testing.T) {
 	t.Parallel()
-	headings := map[string]string{"de": "Deine Erinnerungen\nDienstag, 12. Mai\n", "en": "Your reminders\nTuesday, 12 May\n"}
+	headings := map[string]string{"de": "Deine Erinnerungen\nDienstag, 12.\u00a0Mai\n", "en": "Your reminders\nTuesday, 12\u00a0May\n"}
 	for locale, expected := range headings {
 		t.Run(locale, func(t *testing.T) {
 			t.Parallel()
@@ -55,7 +55,7 @@ func TestMailIsLateFromLocalMidnight(t *testing.T) {
 	t.Parallel()
 	subjects := map[time.Duration]string{
 		15*time.Hour - time.Second: birthdayText,
-		15 * time.Hour:             "Delayed reminder for Tuesday, 12 May",
+		15 * time.Hour:             "Delayed reminder for Tuesday, 12\u00a0May",
 	}
 	for delay, expected := range subjects {
 		t.Run(delay.String(), func(t *testing.T) {
@@ -77,7 +77,7 @@ func TestLateMailDatesEachReminder(t *testing.T) {
 
 	f.runJobAt(birthdayTime.Add(day))
 
-	assert.Contains(t, f.getOnlyMessage().Text, "- As of Tuesday, 12 May: “Anna turns 36 today”")
+	assert.Contains(t, f.getOnlyMessage().Text, "- As of Tuesday, 12\u00a0May: “Anna turns 36 today”")
 }
 
 func TestMailHasOneClickUnsubscribeHeaders(t *testing.T) {

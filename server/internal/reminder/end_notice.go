@@ -15,9 +15,9 @@ const endNoticeLeadDays = 14
 
 // replaceEndNotice queues the mail that announces scheduleEndsAt, in place of one for an earlier upload.
 func replaceEndNotice(ctx context.Context, queries *db.Queries, userID uuid.UUID, scheduleEndsAt, now time.Time) error {
-	settings, err := queries.GetReminderSettings(ctx, userID)
+	settings, err := queries.GetSettings(ctx, userID)
 	if err != nil {
-		return fmt.Errorf("get reminder settings: %w", err)
+		return fmt.Errorf("read settings: %w", err)
 	}
 	location, err := time.LoadLocation(settings.Timezone)
 	if err != nil {

@@ -8,7 +8,7 @@ import (
 	"github.com/stretchr/testify/require"
 )
 
-const endNoticeText = "Your reminders are planned until Saturday, 5 June."
+const endNoticeText = "Your reminders are planned until Saturday, 5\u00a0June."
 
 // endNoticeTime is 09:00 in Europe/Berlin, 14 days before the schedule of buildCoverage ends.
 var endNoticeTime = time.Date(2027, time.May, 22, 7, 0, 0, 0, time.UTC)

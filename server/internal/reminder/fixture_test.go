@@ -53,7 +53,7 @@ type fixture struct {
 func createFixture(tb testing.TB) *fixture {
 	tb.Helper()
 	f := &fixture{tb: tb, pool: postgrestest.NewPool(tb), now: startTime, sender: &emailtest.Sender{}}
-	f.service = reminder.NewService(f.pool, f.getTime)
+	f.service = &reminder.Service{Pool: f.pool, Now: f.getTime}
 	f.phone = f.createUser("mara@example.com")
 	return f
 }

@@ -133,7 +133,7 @@ func TestJobCatchesUpOnTwoDaysOfDowntime(t *testing.T) {
 
 	f.runJobAt(birthdayTime)
 
-	assert.ElementsMatch(t, []string{"Delayed reminder for Sunday, 10 May", birthdayText}, f.getSubjects())
+	assert.ElementsMatch(t, []string{"Delayed reminder for Sunday, 10\u00a0May", birthdayText}, f.getSubjects())
 }
 
 func TestRejectedRecipientBlocksNoOtherUser(t *testing.T) {

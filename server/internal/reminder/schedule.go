@@ -2,11 +2,13 @@ package reminder
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"slices"
 	"time"
 
 	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
 
 	"dearday/server/internal/api"
 	"dearday/server/internal/apierror"
@@ -19,8 +21,8 @@ func (s *Service) ReplaceSchedule(ctx context.Context, userID, sessionID uuid.UU
 	if err := validateSchedule(schedule); err != nil {
 		return err
 	}
-	now := s.now()
-	return postgres.RunInTransaction(ctx, s.pool, func(queries *db.Queries) error {
+	now := s.Now()
+	return postgres.RunInTransaction(ctx, s.Pool, func(queries *db.Queries) error {
 		revision, err := beginScheduleChange(ctx, queries, userID, now)
 		if err != nil {
 			return err
@@ -49,6 +51,9 @@ func (s *Service) ReplaceSchedule(ctx context.Context, userID, sessionID uuid.UU
 // because new coverage says nothing about the notifications that a phone has shown in the past.
 func beginScheduleChange(ctx context.Context, queries *db.Queries, userID uuid.UUID, now time.Time) (int64, error) {
 	revision, err := queries.LockUser(ctx, userID)
+	if errors.Is(err, pgx.ErrNoRows) {
+		return 0, apierror.New(api.ErrorCodeNotFound, "the user does not exist")
+	}
 	if err != nil {
 		return 0, fmt.Errorf("lock user: %w", err)
 	}

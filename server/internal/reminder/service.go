@@ -9,6 +9,7 @@ import (
 
 	"github.com/jackc/pgx/v5/pgxpool"
 
+	"dearday/server/internal/datasync"
 	"dearday/server/internal/postgres/db"
 )
 
@@ -18,20 +19,16 @@ const (
 	retentionPeriod = 7 * day
 )
 
-// Service stores schedules and coverage, and unsubscribes users.
+// Service stores schedules and coverage, and unsubscribes users. All fields are required.
 type Service struct {
-	pool *pgxpool.Pool
-	now  func() time.Time
-}
-
-// NewService returns a Service that reads the time from now.
-func NewService(pool *pgxpool.Pool, now func() time.Time) *Service {
-	return &Service{pool: pool, now: now}
+	Pool *pgxpool.Pool
+	Sync *datasync.Service
+	Now  func() time.Time
 }
 
 // DeleteOldRows deletes cancelled reminders, and the reminders and mails that were due before retentionPeriod.
 func (s *Service) DeleteOldRows(ctx context.Context) error {
-	queries := db.New(s.pool)
-	dueBefore := s.now().Add(-retentionPeriod)
+	queries := db.New(s.Pool)
+	dueBefore := s.Now().Add(-retentionPeriod)
 	return errors.Join(queries.DeleteOldReminders(ctx, dueBefore), queries.DeleteOldMails(ctx, dueBefore))
 }

@@ -9,6 +9,7 @@ import (
 
 // translation holds the texts of the reminder mails and the unsubscribe pages in one language.
 type translation struct {
+	// formatDate joins day and month with a no-break space, so that a heading wraps after the weekday.
 	formatDate func(time.Time) string
 
 	subjectFormat    string
@@ -18,10 +19,10 @@ type translation struct {
 	footers          map[api.EmailReminderMode]string
 	unsubscribeLabel string
 
-	lateSubjectFormat      string
-	lateOverline           string
-	lateIntroductionFormat string
-	lateItemFormat         string
+	lateSubjectFormat string
+	lateOverline      string
+	lateIntroduction  string
+	lateItemFormat    string
 
 	endNoticeSubject string
 	endNoticeHeading string
@@ -42,7 +43,7 @@ func getTranslation(locale api.Locale) *translation {
 }
 
 var english = translation{
-	formatDate: func(date time.Time) string { return date.Format("Monday, 2 January") },
+	formatDate: func(date time.Time) string { return date.Format("Monday, 2\u00a0January") },
 
 	subjectFormat: "%s (+%d more)",
 	overline:      "Your reminders",
@@ -58,10 +59,10 @@ var english = translation{
 	},
 	unsubscribeLabel: "Stop reminder e-mails",
 
-	lateSubjectFormat:      "Delayed reminder for %s",
-	lateOverline:           "Delayed reminder",
-	lateIntroductionFormat: "This e-mail should have reached you on %s. We’re sorry that it’s late.",
-	lateItemFormat:         "As of %s: “%s”",
+	lateSubjectFormat: "Delayed reminder for %s",
+	lateOverline:      "Delayed reminder",
+	lateIntroduction:  "This day has already passed. We’re sorry that we couldn’t reach you in time.",
+	lateItemFormat:    "As of %s: “%s”",
 
 	endNoticeSubject: "Open Dearday to keep your reminders coming",
 	endNoticeHeading: "Your reminders end soon",
@@ -81,7 +82,7 @@ var (
 
 var german = translation{
 	formatDate: func(date time.Time) string {
-		return fmt.Sprintf("%s, %d. %s", germanWeekdays[date.Weekday()], date.Day(), germanMonths[date.Month()-1])
+		return fmt.Sprintf("%s, %d.\u00a0%s", germanWeekdays[date.Weekday()], date.Day(), germanMonths[date.Month()-1])
 	},
 
 	subjectFormat: "%s (+%d weitere)",
@@ -98,10 +99,10 @@ var german = translation{
 	},
 	unsubscribeLabel: "E-Mails abbestellen",
 
-	lateSubjectFormat:      "Verspätete Erinnerung für %s",
-	lateOverline:           "Verspätete Erinnerung",
-	lateIntroductionFormat: "Diese E-Mail sollte dich schon am %s erreichen. Entschuldige bitte die Verspätung.",
-	lateItemFormat:         "Stand %s: „%s“",
+	lateSubjectFormat: "Verspätete Erinnerung für %s",
+	lateOverline:      "Verspätete Erinnerung",
+	lateIntroduction:  "Dieser Tag ist schon vorbei. Entschuldige bitte, dass wir dich nicht rechtzeitig erreicht haben.",
+	lateItemFormat:    "Stand %s: „%s“",
 
 	endNoticeSubject: "Öffne Dearday, damit deine Erinnerungen weiterlaufen",
 	endNoticeHeading: "Deine Erinnerungen enden bald",

@@ -1,6 +1,3 @@
--- name: GetReminderSettings :one
-SELECT reminder_time, timezone FROM settings WHERE user_id = @user_id;
-
 -- name: HasScheduleHash :one
 SELECT EXISTS (SELECT FROM reminder_schedules WHERE user_id = @user_id AND schedule_hash = @schedule_hash);
 
