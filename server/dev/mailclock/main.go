@@ -1,0 +1,75 @@
+// Command mailclock runs the server on a fake clock, so that tests can simulate months of reminder
+// mail. For each RFC 3339 instant on standard input it sets the clock, runs every job once and
+// prints "ran <instant>". It takes the environment variables of "dearday serve".
+package main
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"net"
+	"os"
+	"time"
+
+	"dearday/server/internal/app"
+	"dearday/server/internal/auth"
+	"dearday/server/internal/config"
+	"dearday/server/internal/email"
+	"dearday/server/internal/logging"
+	"dearday/server/internal/postgres"
+)
+
+func main() {
+	if err := runServer(context.Background()); err != nil {
+		fmt.Fprintln(os.Stderr, "mailclock:", err)
+		os.Exit(1)
+	}
+}
+
+func runServer(ctx context.Context) error {
+	clock := &fakeClock{}
+	clock.setTime(time.Now())
+	dependencies, err := loadDependencies(clock)
+	if err != nil {
+		return err
+	}
+	pool, err := postgres.Open(ctx, dependencies.Config.DatabaseURL)
+	if err != nil {
+		return err
+	}
+	defer pool.Close()
+	server, err := app.New(ctx, dependencies, pool)
+	if err != nil {
+		return err
+	}
+	listener, err := new(net.ListenConfig).Listen(ctx, "tcp", dependencies.Config.HTTPAddress)
+	if err != nil {
+		return fmt.Errorf("listen on HTTP_ADDRESS: %w", err)
+	}
+
+	serveContext, stopServing := context.WithCancel(ctx)
+	serveResult := make(chan error, 1)
+	go func() { serveResult <- server.Serve(serveContext, listener) }()
+	err = runJobsAtInstants(ctx, os.Stdin, os.Stdout, clock, server.Jobs)
+	stopServing()
+	return errors.Join(err, <-serveResult)
+}
+
+func loadDependencies(clock *fakeClock) (app.Dependencies, error) {
+	serverConfig, serverErr := config.Load()
+	mailConfig, mailErr := config.LoadMail()
+	if err := errors.Join(serverErr, mailErr); err != nil {
+		return app.Dependencies{}, err
+	}
+	sender, err := email.NewSMTPSender(mailConfig.SMTPURL, mailConfig.From)
+	if err != nil {
+		return app.Dependencies{}, err
+	}
+	return app.Dependencies{
+		Config:       serverConfig,
+		Logger:       logging.NewLogger(os.Stderr, serverConfig.LogLevel),
+		Sender:       sender,
+		GenerateCode: auth.GenerateRandomCode,
+		Now:          clock.getTime,
+	}, nil
+}
