@@ -5,7 +5,6 @@ import type { Page } from "@playwright/test";
 import type { NotificationPermission } from "@/services/notifications/push-gateway";
 import { type Account, pullAllChanges } from "./accounts";
 
-const TOKEN_KEY = "dearday-preview.token";
 const PERMISSION_KEY = "dearday-preview.notification-permission";
 
 export interface LaunchOptions {
@@ -27,9 +26,8 @@ export async function launchApp(
   const defaultPermission = account ? "granted" : "undetermined";
   await keyValueStorage.setItem(PERMISSION_KEY, notificationPermission ?? defaultPermission);
   if (account) {
-    const services = { keyValueStorage, tokenStorage: createFakeTokenStorage() };
+    const services = { keyValueStorage, tokenStorage: createFakeTokenStorage(keyValueStorage) };
     await storeSession(services, { ...account, changes: await pullAllChanges(account.api) });
-    await keyValueStorage.setItem(TOKEN_KEY, account.token);
   }
 
   const localStorage = [...keyValueStorage.items].map(([name, value]) => ({ name, value }));

@@ -33,14 +33,14 @@ export const ERLEBNISKISTE: Partner = {
       ],
     },
     {
-      name: "Book events",
+      name: "Bookworm evenings",
       taxonomyId: 499969,
       category: "experiences",
       interests: ["reading"],
       listings: [
         {
-          title: "Literature festival day pass",
-          description: "A full day of authors on stage, with time for signing.",
+          title: "After hours at the bookshop",
+          description: "Locked in with a friend until midnight, with tea, a sofa and every shelf.",
           priceCents: 3200,
           emoji: "open-book",
         },
