@@ -23,6 +23,7 @@ export function pullChanges(
   checkKnownRevision(session, Number(query.get("known_revision")));
   const { account } = session;
   const startCursor = Number(query.get("cursor"));
+  if (startCursor > account.revision) throw new HttpError(409, "revision_conflict");
   const cursor = Math.min(startCursor + REVISIONS_PER_PAGE, account.revision);
   const changes = [...account.versions.values()]
     .filter(({ revision }) => revision > startCursor && revision <= cursor)
@@ -57,7 +58,7 @@ export function pushChanges(
 
 export function saveGift(account: MemoryAccount, gift: Gift, nowMs: number): void {
   const { error } = applyChange(account, { type: "gift", record: gift }, nowMs);
-  if (error) throw new HttpError(400, error.code, error);
+  if (error) throw new HttpError(error.code === "invalid_field" ? 400 : 422, error.code, error);
 }
 
 function checkKnownRevision(session: MemorySession, knownRevision: number): void {

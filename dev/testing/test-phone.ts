@@ -42,7 +42,13 @@ export async function startTestPhone(
     crashReporter: { reportError() {} },
     ...overrides,
   };
-  const stores = createAppStores(services);
+  const storageHandle = { ...services.keyValueStorage };
+  const stores = createAppStores({
+    ...services,
+    keyValueStorage: storageHandle,
+    // Resolved on each call, so that a test can replace `services.fetch`.
+    fetch: (request) => services.fetch(request),
+  });
   const stopStores = stores.start();
   onTestFinished(stopStores);
   await waitForState(stores.session, ({ status }) => status !== "loading");
@@ -63,6 +69,8 @@ export async function startTestPhone(
     async restart() {
       stopStores();
       await stores.flushStorage();
+      // Like a killed process, the stopped instance must not complete a failed write later.
+      Object.assign(storageHandle, createFakeKeyValueStorage());
       return startTestPhone(services);
     },
   };
