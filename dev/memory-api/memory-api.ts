@@ -2,7 +2,7 @@ import type { Change, Product, Records } from "@/logic/records";
 import type { ErrorBody } from "@/services/api/api-error";
 import type { AppServices } from "@/services/app-services";
 import type { Clock } from "@/services/platform/clock";
-import { flattenChanges } from "@/services/sync/server-changes";
+import { convertToChanges } from "../support/convert-to-changes";
 import { HttpError } from "./http-error";
 import { openLiveSocket } from "./live-socket";
 import {
@@ -130,17 +130,5 @@ function createJsonResponse(status: number, body: unknown): Response {
   return new Response(JSON.stringify(body), {
     status,
     headers: { "Content-Type": "application/json" },
-  });
-}
-
-function convertToChanges(records: Partial<Records>): Change[] {
-  return flattenChanges({
-    settings: records.settings,
-    contacts: [...(records.contacts ?? [])],
-    occasions: [...(records.occasions ?? [])],
-    notes: [...(records.notes ?? [])],
-    gifts: [...(records.gifts ?? [])],
-    reminder_overrides: [...(records.reminderOverrides ?? [])],
-    tombstones: [],
   });
 }
