@@ -1,6 +1,5 @@
 import { z } from "zod";
 import { MAX_AGE, MAX_BUDGET_CENTS, MAX_GIFT_PRICE_CENTS, MAX_LEAD_DAYS } from "./limits";
-import { cleanText } from "./text";
 import { lineSchema } from "./text-schemas";
 import { getErrorKey, rejectInput } from "./validation";
 
@@ -9,8 +8,8 @@ const CURRENCY_PATTERN = /^(?:€|euros?|eur)|(?:€|euros?|eur)$/gi;
 const PRICE_PATTERN = /^([1-9]\d{0,2}(?:[., ]\d{3})+|\d*)(?:[.,](?:(\d{0,2})|[-–]+))?$/;
 
 /** Reads euros in German or English notation and returns cents, or null when `text` is no price. */
-export function parsePriceCents(text: string): number | null {
-  const match = cleanText(text).replace(CURRENCY_PATTERN, "").trim().match(PRICE_PATTERN);
+function parsePriceCents(text: string): number | null {
+  const match = text.replace(CURRENCY_PATTERN, "").trim().match(PRICE_PATTERN);
   if (match === null) return null;
   const [, euros = "", cents = ""] = match;
   if (euros === "" && cents === "") return null;

@@ -78,7 +78,7 @@ it.each([
 });
 
 describe("phoneSchema", () => {
-  it.each(["+49 (0)30 123 45-67", "030/1234567", "555.123.4567 ext. 12", "0171–234567"])(
+  it.each(["+49 (0)30 123 45-67", "030/1234567", "555.123.4567 ext. 12", "0171–234567 (Arbeit)"])(
     "keeps %s",
     (input) => {
       expect(phoneSchema.parse(input)).toBe(input);

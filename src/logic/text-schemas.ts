@@ -8,26 +8,17 @@ import {
   MAX_OCCASION_TITLE_LENGTH,
   MAX_PHONE_LENGTH,
 } from "./limits";
+import { getCallUrl } from "./phone-numbers";
 import { cleanMultilineText, cleanText, countCodePoints } from "./text";
 import { getErrorKey } from "./validation";
 
 export const CODE_LENGTH = 6;
 const MAX_EMAIL_LENGTH = 254;
-const MIN_PHONE_DIGIT_COUNT = 3;
 const EMAIL_PATTERN = /^[^\s@,;:<>()"]+@(?:[\p{L}\p{N}-]+\.)+[\p{L}\p{N}-]{2,}$/u;
-const PHONE_PATTERN = /^[\d +()/.,;*#\u2010-\u2015-]+(?:(?:x|ext\.?) ?\d+)?$/i;
 const CODE_IN_TEXT_PATTERN = /\b\d{3}[\s-]?\d{3}\b/;
 
 function hasMaxLength(maxLength: number): (text: string) => boolean {
   return (text) => countCodePoints(text) <= maxLength;
-}
-
-function extractDigits(text: string): string {
-  return text.replace(/\D/g, "");
-}
-
-function isPhoneNumber(text: string): boolean {
-  return PHONE_PATTERN.test(text) && extractDigits(text).length >= MIN_PHONE_DIGIT_COUNT;
 }
 
 export const lineSchema = z.string().overwrite(cleanText);
@@ -64,12 +55,13 @@ export const emailSchema = lineSchema
 
 /** The digits of a partly typed or pasted sign-in code, also when pasted with its sentence. */
 export function extractCode(text: string): string {
-  return extractDigits(text.match(CODE_IN_TEXT_PATTERN)?.[0] ?? text).slice(0, CODE_LENGTH);
+  const codeText = text.match(CODE_IN_TEXT_PATTERN)?.[0] ?? text;
+  return codeText.replace(/\D/g, "").slice(0, CODE_LENGTH);
 }
 
-/** Keeps the user's own grouping. An empty field gives null. */
+/** Accepts any text with a number that can be dialled, and keeps it as typed. An empty field gives null. */
 export const phoneSchema = lineSchema
-  .refine((text) => text === "" || isPhoneNumber(text), getErrorKey("phoneInvalid"))
+  .refine((text) => text === "" || getCallUrl(text) !== null, getErrorKey("phoneInvalid"))
   .refine(hasMaxLength(MAX_PHONE_LENGTH), getErrorKey("phoneTooLong"))
   .transform((text) => text || null);
 
