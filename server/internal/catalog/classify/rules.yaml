@@ -154,7 +154,7 @@ categories:
       furniture cushion* pillow* blanket* bedding duvet* bedspread* mattress* towel towels rug rugs curtain*
       candle candles lamp lamps lantern picture_frame wall_art sleep_mask decor gardening planter houseplant*
       hammock tools toolbox pet_supplies dog_toy dog_toys dog_bed cat_toy cat_toys coffee_table *kussen
-      *kussens kussenhoes kussensloop beddengoed dekbed* woondecoratie
+      *kussens kussenhoes kussensloop beddengoed dekbed* *laken *lakens woondecoratie
     exceptions: hundert* fußbett katzenauge* stirnlampe cushion_foundation plaid_shirt plaid_skirt plaid_scarf
   - slug: fashion_jewelry
     taxonomy: [166, 5181]
@@ -170,7 +170,9 @@ categories:
       bracelet* pendant brooch watches scarf scarves beanie gloves belt socks handbag* bag bags backpack*
       suitcase* wallet* purse sunglasses blouse* sweater* jumper* hoodie* cardigan* blazer* jacket* coat coats
       parka dress dresses skirt* trousers leggings shorts jumpsuit* shoes boots sneaker* loafer* slippers
-      lingerie *kleding jas jassen jurk jurken broek broeken *schoenen laarzen sieraden zonnebril*
+      lingerie loungewear nightwear sleepwear pajamas swimwear
+      *kleding jas jassen jurk jurken broek broeken *schoenen laarzen sieraden zonnebril*
+      *ketting oorbellen rugzak trui kamerjas culottes dames
     exceptions: >
       pauschal *baumschmuck weihnachtsschmuck wandschmuck maultaschen top_coat base_coat tea_bag tea_bags
   - slug: beauty
@@ -371,7 +373,7 @@ interests:
     ambiguous_keywords: >
       *kissen kissenhülle* *kissenbezug *kissenbezüge bettbezug bettwäsche* *decke *plaid quilt *überwurf
       bettläufer bettbank *teppich* *kerze *kerzen tischlampe stehlampe *leuchte laterne poster cushion* blanket*
-      bedspread* bedding rug rugs candle candles lamp *kussen *kussens beddengoed
+      bedspread* bedding rug rugs candle candles lamp *kussen *kussens beddengoed dekbedovertrek
     exceptions: hundekissen hundedecke katzenkissen picknickdecke babydecke krabbeldecke kniekissen heizkissen heizdecke
   - slug: diy
     categories: [home_garden, books, experiences]
@@ -439,7 +441,7 @@ interests:
       *roboter* programmier* elektronik* robot robots robotics coding virtual_reality
   - slug: wellness
     categories: [beauty, books, experiences]
-    taxonomy: [5663, 473, 4076]
+    taxonomy: [5663, 473, 486, 4076]
     keywords: >
       wellness* *massage* sauna* therme thermen* badesalz badekugel* badebombe* badezusatz schaumbad bademantel
       aromatherap* aroma_diffuser akupressur* schlafmaske gesichtsmaske* hamam* spa bathrobe bath_bomb

@@ -1,6 +1,9 @@
 package feed
 
-import "strings"
+import (
+	"strconv"
+	"strings"
+)
 
 // Row holds the unparsed values of one feed entry under format-independent names.
 type Row struct {
@@ -40,25 +43,23 @@ type fieldLookup func(name string) string
 
 func newRow(line int, fields fieldLookup) Row {
 	return Row{
-		Line:         line,
-		ID:           fields.getFirst(idNames...),
-		GroupID:      fields.getFirst("parent_product_id", "item_group_id"),
-		Title:        fields.getFirst(titleNames...),
-		Description:  fields.getFirst("description", "summary", "content", "product_short_description"),
-		Link:         fields.getFirst(linkNames...),
-		ImageLinks:   fields.getAll("image_link", "merchant_image_url", "large_image", "aw_image_url"),
-		Price:        fields.getFirst(priceNames...),
-		Currency:     fields.getFirst("currency"),
-		SalePrice:    fields.getFirst("sale_price"),
-		SalePeriod:   fields.getFirst("sale_price_effective_date"),
-		Availability: fields.getFirst("availability", "in_stock"),
-		Taxonomy:     fields.getFirst("google_product_category"),
-		RetailerCategories: fields.getAll(
-			"product_type", "merchant_product_second_category", "merchant_category", "category_name",
-		),
-		AgeGroup:   fields.getFirst("age_group"),
-		Adult:      fields.getFirst("adult"),
-		Popularity: fields.getFirst("popularity_rank"),
+		Line:               line,
+		ID:                 fields.getFirst(idNames...),
+		GroupID:            fields.getFirst("parent_product_id", "item_group_id"),
+		Title:              fields.getFirst(titleNames...),
+		Description:        fields.getFirst("description", "summary", "content", "product_short_description"),
+		Link:               fields.getFirst(linkNames...),
+		ImageLinks:         fields.getAll("image_link", "merchant_image_url", "large_image", "aw_image_url"),
+		Price:              fields.getFirst(priceNames...),
+		Currency:           fields.getFirst("currency"),
+		SalePrice:          fields.getFirst("sale_price"),
+		SalePeriod:         fields.getFirst("sale_price_effective_date"),
+		Availability:       fields.getFirst("availability", "in_stock"),
+		Taxonomy:           fields.getFirst("google_product_category"),
+		RetailerCategories: fields.getAll("product_type", "merchant_category", "category_name"),
+		AgeGroup:           fields.getFirst("age_group"),
+		Adult:              fields.getFirst("adult"),
+		Popularity:         fields.getFirst("popularity_rank"),
 	}
 }
 
@@ -96,12 +97,14 @@ func (r Row) IsAdultOnly() bool {
 	return isAffirmative(r.Adult)
 }
 
+// isAffirmative accepts any positive number, because some shops write a quantity instead of 1.
 func isAffirmative(value string) bool {
 	switch strings.ToLower(value) {
-	case "1", "y", "yes", "true", "ja", "wahr":
+	case "y", "yes", "true", "ja", "wahr":
 		return true
 	default:
-		return false
+		number, err := strconv.ParseFloat(value, 64)
+		return err == nil && number > 0
 	}
 }
 
