@@ -6,11 +6,11 @@ import (
 	"fmt"
 	"strconv"
 	"strings"
-	"unicode"
 	"unicode/utf8"
 
 	"dearday/server/internal/catalog/classify"
 	"dearday/server/internal/catalog/feed"
+	"dearday/server/internal/validate"
 )
 
 // Lengths in code points. A gift copies a product's id, partner and title, and has the same limits.
@@ -37,6 +37,11 @@ type Product struct {
 	// Popularity is the partner's own figure from 0 to 100, or nil when the feed has none.
 	Popularity  *float64 `json:"popularity"`
 	Description string   `json:"description"`
+}
+
+// ValidateProductID checks a product id in a request.
+func ValidateProductID(productID string) error {
+	return validate.Text("product_id", productID, 1, maxIDLength)
 }
 
 // convertRow returns either the row's product or the reason to skip the row.
@@ -87,7 +92,7 @@ func validateRow(row feed.Row, product Product) *skip {
 	switch {
 	case row.HasExtraFields:
 		return &skip{reason: SkipMalformed, detail: "more fields than the header: quote values that contain the delimiter"}
-	case row.ID == "" || utf8.RuneCountInString(product.ID) > maxIDLength || strings.ContainsFunc(row.ID, unicode.IsControl):
+	case row.ID == "" || ValidateProductID(product.ID) != nil:
 		return newSkip(SkipInvalidID, "id", row.ID)
 	case product.Title == "":
 		return newSkip(SkipNoTitle, "id", row.ID)

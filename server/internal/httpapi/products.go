@@ -2,25 +2,54 @@ package httpapi
 
 import (
 	"context"
-	"errors"
+	"net/http"
+
+	"github.com/klauspost/compress/gzhttp"
 
 	"dearday/server/internal/api"
+	"dearday/server/internal/productimage"
+	"dearday/server/internal/suggestion"
 )
 
+const imageCacheControl = "public, max-age=86400"
+
 // ProductHandlers implements the operations of the products tag.
-type ProductHandlers struct{}
-
-// SuggestProducts is not implemented yet.
-func (h *ProductHandlers) SuggestProducts(context.Context, api.SuggestProductsRequestObject) (api.SuggestProductsResponseObject, error) {
-	return nil, errors.ErrUnsupported
+type ProductHandlers struct {
+	Suggestions *suggestion.Service
+	Images      *productimage.Service
 }
 
-// GetProduct is not implemented yet.
-func (h *ProductHandlers) GetProduct(context.Context, api.GetProductRequestObject) (api.GetProductResponseObject, error) {
-	return nil, errors.ErrUnsupported
+// SuggestProducts handles GET /products.
+func (h *ProductHandlers) SuggestProducts(ctx context.Context, request api.SuggestProductsRequestObject) (api.SuggestProductsResponseObject, error) {
+	page, err := h.Suggestions.SuggestProducts(ctx, getSession(ctx).UserID, request.Params)
+	return api.SuggestProducts200JSONResponse(page), err
 }
 
-// GetProductImage is not implemented yet.
-func (h *ProductHandlers) GetProductImage(context.Context, api.GetProductImageRequestObject) (api.GetProductImageResponseObject, error) {
-	return nil, errors.ErrUnsupported
+// GetProduct handles GET /products/{product_id}.
+func (h *ProductHandlers) GetProduct(ctx context.Context, request api.GetProductRequestObject) (api.GetProductResponseObject, error) {
+	product, err := h.Suggestions.GetProduct(ctx, request.ProductID)
+	return api.GetProduct200JSONResponse(product), err
+}
+
+// GetProductImage handles GET /products/{product_id}/image.
+func (h *ProductHandlers) GetProductImage(ctx context.Context, request api.GetProductImageRequestObject) (api.GetProductImageResponseObject, error) {
+	image, err := h.Images.OpenImage(ctx, request.ProductID)
+	if err != nil {
+		return nil, err
+	}
+	return uncompressedImageResponse{
+		Body:          image,
+		ContentType:   image.ContentType,
+		ContentLength: image.ContentLength,
+		Headers:       api.GetProductImage200ResponseHeaders{CacheControl: imageCacheControl},
+	}, nil
+}
+
+// uncompressedImageResponse keeps its Content-Length, by which the phone detects a download that
+// the partner interrupted and does not cache it.
+type uncompressedImageResponse api.GetProductImage200ImageResponse
+
+func (r uncompressedImageResponse) VisitGetProductImageResponse(w http.ResponseWriter) error {
+	w.Header().Set(gzhttp.HeaderNoCompression, "true")
+	return api.GetProductImage200ImageResponse(r).VisitGetProductImageResponse(w)
 }

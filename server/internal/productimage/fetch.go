@@ -2,6 +2,7 @@ package productimage
 
 import (
 	"bufio"
+	"bytes"
 	"context"
 	"errors"
 	"fmt"
@@ -30,11 +31,12 @@ const (
 // SVG is left out because it can contain scripts.
 var rasterTypes = []string{"image/webp", "image/jpeg", "image/png", "image/gif"}
 
-// Image is an open stream of a raster image. Reading fails beyond the size limit or the timeout.
+// Image is an open stream of a raster image.
 type Image struct {
 	io.Reader
 	io.Closer
-	ContentType string
+	ContentType   string
+	ContentLength int64
 }
 
 // newClient calls checkDestination just before each connection, after name resolution, so that it
@@ -87,10 +89,14 @@ func openResponseBody(response *http.Response) (Image, error) {
 	if response.StatusCode != http.StatusOK {
 		return Image{}, fmt.Errorf("status must be 200, received %d", response.StatusCode)
 	}
-	if response.ContentLength > maxImageBytes {
-		return Image{}, fmt.Errorf("image must have at most %d bytes, received %d", maxImageBytes, response.ContentLength)
+	content, contentLength, err := measureBody(response)
+	if err != nil {
+		return Image{}, err
 	}
-	body := bufio.NewReader(http.MaxBytesReader(nil, response.Body, maxImageBytes))
+	if contentLength > maxImageBytes {
+		return Image{}, fmt.Errorf("image must have at most %d bytes, received at least %d", maxImageBytes, contentLength)
+	}
+	body := bufio.NewReader(content)
 	signature, err := body.Peek(signatureBytes)
 	if err != nil && !errors.Is(err, io.EOF) {
 		return Image{}, err
@@ -99,5 +105,14 @@ func openResponseBody(response *http.Response) (Image, error) {
 	if !slices.Contains(rasterTypes, contentType) {
 		return Image{}, fmt.Errorf("content must be a raster image, received %s", contentType)
 	}
-	return Image{Reader: body, Closer: response.Body, ContentType: contentType}, nil
+	return Image{Reader: body, Closer: response.Body, ContentType: contentType, ContentLength: contentLength}, nil
+}
+
+// measureBody buffers the body only when the response does not declare its length.
+func measureBody(response *http.Response) (content io.Reader, contentLength int64, err error) {
+	if response.ContentLength >= 0 {
+		return response.Body, response.ContentLength, nil
+	}
+	buffer, err := io.ReadAll(io.LimitReader(response.Body, maxImageBytes+1))
+	return bytes.NewReader(buffer), int64(len(buffer)), err
 }

@@ -14,6 +14,7 @@ import (
 
 	"dearday/server/internal/api"
 	"dearday/server/internal/apierror"
+	"dearday/server/internal/catalog"
 	"dearday/server/internal/postgres/db"
 )
 
@@ -32,6 +33,9 @@ func NewService(pool *pgxpool.Pool, allowLoopback bool, logger *slog.Logger) *Se
 
 // OpenImage starts the download of a product's image. The caller closes the image.
 func (s *Service) OpenImage(ctx context.Context, productID string) (Image, error) {
+	if err := catalog.ValidateProductID(productID); err != nil {
+		return Image{}, err
+	}
 	imageURL, err := s.queries.GetProductImageURL(ctx, productID)
 	if errors.Is(err, pgx.ErrNoRows) {
 		return Image{}, apierror.New(api.ErrorCodeNotFound, "product_id names no product with an image")

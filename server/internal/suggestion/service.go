@@ -12,6 +12,7 @@ import (
 
 	"dearday/server/internal/api"
 	"dearday/server/internal/apierror"
+	"dearday/server/internal/catalog"
 	"dearday/server/internal/postgres/db"
 )
 
@@ -64,6 +65,9 @@ func (s *Service) SuggestProducts(ctx context.Context, userID uuid.UUID, params 
 
 // GetProduct returns an active product, or a not_found error.
 func (s *Service) GetProduct(ctx context.Context, productID string) (api.Product, error) {
+	if err := catalog.ValidateProductID(productID); err != nil {
+		return api.Product{}, err
+	}
 	products, err := s.listProducts(ctx, []string{productID})
 	if err != nil {
 		return api.Product{}, err
