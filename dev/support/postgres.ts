@@ -13,7 +13,11 @@ const CONNECTION_TIMEOUT_MS = 10_000;
  * the operating system's user, whereas pg uses TCP and `$USER`.
  */
 export function getDatabaseUrl(): string {
-  const url = new URL(process.env.DATABASE_URL || DEFAULT_DATABASE_URL);
+  const configuredUrl = process.env.DATABASE_URL || DEFAULT_DATABASE_URL;
+  if (!URL.canParse(configuredUrl)) {
+    throw new Error("DATABASE_URL must have the form postgres://user:password@host:port/database.");
+  }
+  const url = new URL(configuredUrl);
   if (!url.hostname && !url.searchParams.has("host")) {
     const port = url.searchParams.get("port") ?? process.env.PGPORT ?? "5432";
     url.searchParams.set("host", process.env.PGHOST ?? findSocketDirectory(port) ?? "localhost");
