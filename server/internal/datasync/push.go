@@ -62,7 +62,7 @@ func (s *Service) PushChanges(ctx context.Context, session auth.Session, request
 // SaveGift stores gift unless a newer version, or the deletion of its contact, supersedes it.
 func (s *Service) SaveGift(ctx context.Context, userID uuid.UUID, gift api.Gift) error {
 	return s.runWithUserLock(ctx, userID, func(queries *db.Queries, revision int64) error {
-		return s.applyRecord(ctx, queries, userID, revision, gift)
+		return applySingleChange(ctx, queries, userID, revision, newValidatedChange(gift, s.Now()))
 	})
 }
 
@@ -80,9 +80,9 @@ func (s *Service) runWithUserLock(ctx context.Context, userID uuid.UUID, run fun
 	})
 }
 
-// applyRecord applies one record and returns its rejection as the error.
-func (s *Service) applyRecord(ctx context.Context, queries *db.Queries, userID uuid.UUID, revision int64, record any) error {
-	applied, err := applyChanges(ctx, queries, userID, revision, []change{newValidatedChange(record, s.Now())})
+// applySingleChange returns the rejection of single as the error.
+func applySingleChange(ctx context.Context, queries *db.Queries, userID uuid.UUID, revision int64, single change) error {
+	applied, err := applyChanges(ctx, queries, userID, revision, []change{single})
 	if err != nil {
 		return err
 	}

@@ -29,9 +29,12 @@ func (s *Service) UpdateSettings(ctx context.Context, userID uuid.UUID, update f
 		if updated == stored {
 			return nil
 		}
+		if err := validateSettings(updated); err != nil {
+			return err
+		}
 		// The stored timestamp comes from a phone's clock and can be ahead of the server's.
 		updated.UpdatedAt = time.UnixMilli(max(s.Now().UnixMilli(), stored.UpdatedAt.UnixMilli()+1))
-		return s.applyRecord(ctx, queries, userID, revision, updated)
+		return applySingleChange(ctx, queries, userID, revision, newChange(updated))
 	})
 }
 

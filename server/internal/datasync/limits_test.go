@@ -1,0 +1,88 @@
+package datasync_test
+
+import (
+	"net/http"
+	"testing"
+	"time"
+
+	"github.com/stretchr/testify/assert"
+
+	"dearday/server/internal/api"
+	"dearday/server/internal/apitest"
+)
+
+func (f fixture) insertContacts(contactCount int) {
+	f.server.ExecuteSQL(`
+		INSERT INTO contacts (user_id, id, name, relation, interests, reminders_paused, created_at, updated_at, revision)
+		SELECT $1, gen_random_uuid(), 'Anna', 'friend', '{}', false, now(), now(), 1 FROM generate_series(1, $2)`,
+		f.client.UserID, contactCount)
+}
+
+func (f fixture) insertNotes(noteCount int) {
+	f.server.ExecuteSQL(`
+		INSERT INTO notes (user_id, id, contact_id, body, created_at, updated_at, revision)
+		SELECT $1, gen_random_uuid(), $2, 'Tea', now(), now(), 1 FROM generate_series(1, $3)`,
+		f.client.UserID, f.contact.ID, noteCount)
+}
+
+func TestPushAccepts200Changes(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+
+	f.client.Save(buildNotes(f.contact.ID, 200)...)
+
+	assert.Equal(t, 200, f.server.CountRows("notes"))
+}
+
+func TestPushRefuses201Changes(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+
+	response := f.client.Send(http.MethodPut, "/sync", apitest.BuildPushRequest(buildNotes(f.contact.ID, 201)...))
+
+	actual := apitest.RequireError(t, http.StatusRequestEntityTooLarge, api.ErrorCodeLimitExceeded, response)
+	assert.Equal(t, new(200), actual.Limit)
+}
+
+func TestPushRejectsContact2001(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	f.insertContacts(1998)
+
+	response := f.client.Push(apitest.BuildContact(), apitest.BuildContact())
+
+	assert.Equal(t, new(2000), requireRejection(t, api.ErrorCodeLimitExceeded, response.Results[1]).Limit)
+	assert.Equal(t, 2000, f.server.CountRows("contacts"))
+}
+
+func TestPushRejectsRecord30001(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	f.insertNotes(29_998)
+
+	response := f.client.Push(buildNotes(f.contact.ID, 2)...)
+
+	assert.Equal(t, new(30_000), requireRejection(t, api.ErrorCodeLimitExceeded, response.Results[1]).Limit)
+	assert.Equal(t, 29_999, f.server.CountRows("notes"))
+}
+
+func TestPushAcceptsAnEditAtTheContactLimit(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	f.insertContacts(1999)
+	f.contact.UpdatedAt = f.contact.UpdatedAt.Add(time.Second)
+
+	response := f.client.Push(apitest.BuildContact(), f.contact)
+
+	assert.Equal(t, []api.ChangeStatus{api.ChangeStatusRejected, api.ChangeStatusApplied}, getStatuses(response))
+}
+
+func TestPushAcceptsAContactAfterADeletionAtTheLimit(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	f.insertContacts(1999)
+
+	response := f.client.Push(apitest.BuildTombstone(api.DeletableRecordTypeContact, f.contact.ID), apitest.BuildContact())
+
+	assert.Equal(t, []api.ChangeStatus{api.ChangeStatusApplied, api.ChangeStatusApplied}, getStatuses(response))
+}
