@@ -20,7 +20,7 @@ type exportSection func(ctx context.Context, queries *db.Queries, userID uuid.UU
 
 // ExportAccount returns everything that is stored about userID, as of one instant.
 func (s *Service) ExportAccount(ctx context.Context, userID uuid.UUID) (api.AccountExport, error) {
-	export := api.AccountExport{FormatVersion: exportFormatVersion, ExportedAt: s.Now()}
+	export := api.AccountExport{FormatVersion: exportFormatVersion, ExportedAt: s.Now().UTC()}
 	err := postgres.RunInSnapshot(ctx, s.Pool, func(queries *db.Queries) error {
 		for _, addSection := range []exportSection{addRecords, addSessions, addReminders, addSuggestionViews, addFeedback} {
 			if err := addSection(ctx, queries, userID, &export); err != nil {

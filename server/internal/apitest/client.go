@@ -31,9 +31,10 @@ type Client struct {
 
 // Response is a response that conforms to openapi.yaml.
 type Response struct {
-	Status int
-	Header http.Header
-	Body   []byte
+	Status        int
+	Header        http.Header
+	Body          []byte
+	WasCompressed bool
 }
 
 // NewClient returns a client without a session.
@@ -90,7 +91,7 @@ func (c *Client) Send(method, path string, body any) Response {
 	httpResponse, err := c.server.httpClient.Do(request)
 	require.NoError(tb, err)
 	defer httpResponse.Body.Close()
-	response := Response{Status: httpResponse.StatusCode, Header: httpResponse.Header}
+	response := Response{Status: httpResponse.StatusCode, Header: httpResponse.Header, WasCompressed: httpResponse.Uncompressed}
 	response.Body, err = io.ReadAll(httpResponse.Body)
 	require.NoError(tb, err)
 	require.NoError(tb, validateResponse(request, response), "%s %s", method, path)

@@ -62,10 +62,10 @@ func getStatuses(response api.PushResponse) []api.ChangeStatus {
 	return statuses
 }
 
-func encodeJSON(t *testing.T, value any) []byte {
-	t.Helper()
+func encodeJSON(tb testing.TB, value any) []byte {
+	tb.Helper()
 	data, err := json.Marshal(value)
-	require.NoError(t, err)
+	require.NoError(tb, err)
 	return data
 }
 

@@ -18,7 +18,7 @@ func toSettings(row db.Setting) api.Settings {
 		Locale:              api.Locale(row.Locale),
 		EmailReminders:      api.EmailReminderMode(row.EmailReminders),
 		OnboardingCompleted: row.OnboardingCompleted,
-		UpdatedAt:           row.UpdatedAt.UTC(),
+		UpdatedAt:           row.UpdatedAt,
 	}
 }
 
@@ -37,8 +37,8 @@ func toContact(row db.Contact) api.Contact {
 		Phone:             row.Phone,
 		AddressBookID:     row.AddressBookID,
 		RemindersPaused:   row.RemindersPaused,
-		CreatedAt:         row.CreatedAt.UTC(),
-		UpdatedAt:         row.UpdatedAt.UTC(),
+		CreatedAt:         row.CreatedAt,
+		UpdatedAt:         row.UpdatedAt,
 	}
 }
 
@@ -52,7 +52,7 @@ func toOccasion(row db.Occasion) api.Occasion {
 		HasYear:       row.HasYear,
 		RepeatsYearly: row.RepeatsYearly,
 		LeadDays:      row.LeadDays,
-		UpdatedAt:     row.UpdatedAt.UTC(),
+		UpdatedAt:     row.UpdatedAt,
 	}
 }
 
@@ -61,8 +61,8 @@ func toNote(row db.Note) api.Note {
 		ID:        row.ID,
 		ContactID: row.ContactID,
 		Body:      row.Body,
-		CreatedAt: row.CreatedAt.UTC(),
-		UpdatedAt: row.UpdatedAt.UTC(),
+		CreatedAt: row.CreatedAt,
+		UpdatedAt: row.UpdatedAt,
 	}
 }
 
@@ -77,8 +77,8 @@ func toGift(row db.Gift) api.Gift {
 		Partner:        row.Partner,
 		PriceCents:     row.PriceCents,
 		Status:         api.GiftStatus(row.Status),
-		CreatedAt:      row.CreatedAt.UTC(),
-		UpdatedAt:      row.UpdatedAt.UTC(),
+		CreatedAt:      row.CreatedAt,
+		UpdatedAt:      row.UpdatedAt,
 	}
 }
 
@@ -88,7 +88,7 @@ func toReminderOverride(row db.ReminderOverride) api.ReminderOverride {
 		ContactID:    row.ContactID,
 		Status:       api.OverrideStatus(row.Status),
 		SnoozedUntil: toOptionalDate(row.SnoozedUntil),
-		UpdatedAt:    row.UpdatedAt.UTC(),
+		UpdatedAt:    row.UpdatedAt,
 	}
 }
 
@@ -96,7 +96,7 @@ func toTombstone(row db.Tombstone) api.Tombstone {
 	return api.Tombstone{
 		ID:         row.ID,
 		RecordType: api.DeletableRecordType(row.RecordType),
-		UpdatedAt:  row.UpdatedAt.UTC(),
+		UpdatedAt:  row.UpdatedAt,
 	}
 }
 

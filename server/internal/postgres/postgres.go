@@ -17,6 +17,7 @@ import (
 	migratepgx "github.com/golang-migrate/migrate/v4/database/pgx/v5"
 	"github.com/golang-migrate/migrate/v4/source/iofs"
 	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgtype"
 	"github.com/jackc/pgx/v5/pgxpool"
 	"github.com/jackc/pgx/v5/stdlib"
 
@@ -33,19 +34,9 @@ var migrationFiles embed.FS
 
 // Open connects to databaseURL and applies pending migrations.
 func Open(ctx context.Context, databaseURL string) (*pgxpool.Pool, error) {
-	poolConfig, err := pgxpool.ParseConfig(databaseURL)
+	pool, err := NewPool(ctx, databaseURL)
 	if err != nil {
-		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
-	}
-	// The pool's own default is as low as 4 connections.
-	if !strings.Contains(databaseURL, "pool_max_conns") {
-		poolConfig.MaxConns = defaultPoolSize
-	}
-	poolConfig.ConnConfig.ConnectTimeout = cmp.Or(poolConfig.ConnConfig.ConnectTimeout, defaultConnectTimeout)
-
-	pool, err := pgxpool.NewWithConfig(ctx, poolConfig)
-	if err != nil {
-		return nil, fmt.Errorf("create connection pool: %w", err)
+		return nil, err
 	}
 	if err := pool.Ping(ctx); err != nil {
 		pool.Close()
@@ -56,6 +47,28 @@ func Open(ctx context.Context, databaseURL string) (*pgxpool.Pool, error) {
 		return nil, fmt.Errorf("apply migrations: %w", err)
 	}
 	return pool, nil
+}
+
+// NewPool returns a pool that connects on first use.
+func NewPool(ctx context.Context, databaseURL string) (*pgxpool.Pool, error) {
+	poolConfig, err := pgxpool.ParseConfig(databaseURL)
+	if err != nil {
+		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
+	}
+	// The pool's own default is as low as 4 connections.
+	if !strings.Contains(databaseURL, "pool_max_conns") {
+		poolConfig.MaxConns = defaultPoolSize
+	}
+	poolConfig.ConnConfig.ConnectTimeout = cmp.Or(poolConfig.ConnConfig.ConnectTimeout, defaultConnectTimeout)
+	poolConfig.AfterConnect = scanTimestampsAsUTC
+	return pgxpool.NewWithConfig(ctx, poolConfig)
+}
+
+// scanTimestampsAsUTC keeps responses independent of the host's time zone.
+func scanTimestampsAsUTC(_ context.Context, connection *pgx.Conn) error {
+	codec := &pgtype.TimestamptzCodec{ScanLocation: time.UTC}
+	connection.TypeMap().RegisterType(&pgtype.Type{Name: "timestamptz", OID: pgtype.TimestamptzOID, Codec: codec})
+	return nil
 }
 
 func applyMigrations(pool *pgxpool.Pool) (err error) {

@@ -77,7 +77,7 @@ func CreateDatabase(tb testing.TB) string {
 // OpenPool returns a pool for databaseURL, which is closed when the test ends.
 func OpenPool(tb testing.TB, databaseURL string) *pgxpool.Pool {
 	tb.Helper()
-	pool, err := pgxpool.New(context.Background(), databaseURL)
+	pool, err := postgres.NewPool(context.Background(), databaseURL)
 	require.NoError(tb, err)
 	tb.Cleanup(pool.Close)
 	return pool

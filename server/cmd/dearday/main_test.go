@@ -1,0 +1,9 @@
+package main
+
+import (
+	"testing"
+
+	"dearday/server/internal/postgres/postgrestest"
+)
+
+func TestMain(m *testing.M) { postgrestest.RunTests(m) }
