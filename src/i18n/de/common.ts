@@ -22,6 +22,57 @@ export const common: Translations["common"] = {
   yesterday: "Gestern",
   days_one: "{{count}} Tag",
   days_other: "{{count}} Tage",
+  screens: {
+    today: "Heute",
+    contacts: "Kontakte",
+    giftIdeas: "Geschenkideen",
+    settings: "Einstellungen",
+  },
+  dueCount: "{{count}} fällig",
+  syncStatus: {
+    saved: "Alles gespeichert",
+    saving: "Wird abgeglichen …",
+    offline: "Offline",
+    failed: "Abgleich gerade nicht möglich",
+    storage_failed: "Speichern auf dem Handy klappt nicht",
+    pending_one: "{{count}} Änderung wartet",
+    pending_other: "{{count}} Änderungen warten",
+    rejected_one: "{{count}} Änderung prüfen",
+    rejected_other: "{{count}} Änderungen prüfen",
+  },
+  callStatus: {
+    on_track: "Anruf noch nicht fällig",
+    due_soon: "Anruf bald fällig",
+    overdue: "Anruf überfällig",
+  },
+  limits: {
+    contacts: "Nicht gespeichert. In Dearday passen bis zu {{limit}} Kontakte.",
+    records:
+      "Nicht gespeichert. In Dearday passen bis zu {{limit}} Einträge. Lösche ein paar alte Notizen oder Geschenke.",
+  },
+  leadDays: {
+    off: "Kein Hinweis",
+    before_one: "{{count}} Tag vorher",
+    before_other: "{{count}} Tage vorher",
+    decrease: "Einen Tag weniger",
+    increase: "Einen Tag mehr",
+    presetOff: "Aus",
+  },
+  interests: { label: "Interessen", showAll: "Alle anzeigen" },
+  noContacts: {
+    title: "Noch keine Kontakte",
+    message: "Füge jemanden hinzu, der dir wichtig ist. An die Termine denken wir.",
+    add: "Kontakt hinzufügen",
+    import: "Aus Adressbuch übernehmen",
+  },
+  recovery: {
+    renderTitle: "Da ist etwas schiefgegangen",
+    renderMessage:
+      "Dearday konnte diese Seite nicht anzeigen. Alles, was du gespeichert hast, ist noch da.",
+    storageTitle: "Deine Daten lassen sich nicht öffnen",
+    storageMessage:
+      "Dearday kann den Speicher deines Handys nicht lesen. Gelöscht wurde nichts. Schaffe etwas Platz oder starte das Handy neu und versuche es noch einmal.",
+  },
   discard: {
     title: "Änderungen verwerfen?",
     message: "Deine Eingaben sind noch nicht gespeichert.",

@@ -1,0 +1,58 @@
+import { type ComponentProps, type ReactNode, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useBottomPadding } from "@/hooks/use-bottom-padding";
+import { SCREEN_PADDING, SPACE } from "@/theme/metrics";
+import { useTheme } from "@/theme/use-theme";
+
+interface ScrollBodyProps extends ComponentProps<typeof KeyboardAwareScrollView> {
+  /** The main button. It stays visible above the keyboard and the home indicator. */
+  footer?: ReactNode;
+}
+
+/** A screen's scrolling content. It keeps the focused field and its error above the keyboard. */
+export function ScrollBody({
+  footer,
+  contentContainerStyle,
+  ...scrollProps
+}: ScrollBodyProps): ReactNode {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const bottomPadding = useBottomPadding();
+  const [footerHeight, setFooterHeight] = useState(0);
+  return (
+    <>
+      <KeyboardAwareScrollView
+        tabIndex={0}
+        bottomOffset={footerHeight + SPACE.xxxl}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[
+          styles.content,
+          { paddingBottom: footer ? SCREEN_PADDING : bottomPadding },
+          contentContainerStyle,
+        ]}
+        {...scrollProps}
+      />
+      {footer && (
+        <KeyboardStickyView offset={{ opened: insets.bottom }}>
+          <View
+            testID="screen-footer"
+            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height - insets.bottom)}
+            style={[
+              styles.footer,
+              { backgroundColor: colors.background, paddingBottom: bottomPadding },
+            ]}
+          >
+            {footer}
+          </View>
+        </KeyboardStickyView>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingHorizontal: SCREEN_PADDING, paddingTop: SPACE.xs },
+  footer: { gap: SPACE.sm, paddingHorizontal: SCREEN_PADDING, paddingTop: SPACE.md },
+});
