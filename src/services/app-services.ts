@@ -35,4 +35,6 @@ export interface AppServices {
   fileSharer: FileSharer;
   haptics: Haptics;
   linkOpener: LinkOpener;
+  /** Sets the colour scheme of system dialogs and bars; "unspecified" follows the phone. */
+  setSystemColorScheme: (colorScheme: "light" | "dark" | "unspecified") => void;
 }

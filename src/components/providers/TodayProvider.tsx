@@ -1,0 +1,24 @@
+import { type ReactNode, useEffect, useReducer } from "react";
+import { useForegroundListener } from "@/hooks/use-foreground-listener";
+import { useSettings } from "@/hooks/use-records";
+import { useServices } from "@/hooks/use-services";
+import { TodayContext } from "@/hooks/use-today";
+import { getLocalDate } from "@/logic/dates";
+
+const MS_PER_MINUTE = 60_000;
+
+/** Reads the clock at every full minute, which covers midnight and manual clock changes. */
+export function TodayProvider({ children }: { children: ReactNode }): ReactNode {
+  const { clock } = useServices();
+  const { timezone } = useSettings();
+  const [, renderAgain] = useReducer((renderCount: number) => renderCount + 1, 0);
+  const now = clock.getTime();
+
+  useForegroundListener(renderAgain);
+  useEffect(() => {
+    const timeout = setTimeout(renderAgain, MS_PER_MINUTE - (now % MS_PER_MINUTE));
+    return () => clearTimeout(timeout);
+  });
+
+  return <TodayContext value={getLocalDate(now, timezone)}>{children}</TodayContext>;
+}
