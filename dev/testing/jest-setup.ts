@@ -1,5 +1,7 @@
 import { format } from "node:util";
 import { configure } from "@testing-library/react-native";
+import { AppState, DeviceEventEmitter, Dimensions, Platform } from "react-native";
+import { WINDOW_SIZE } from "./screen-metrics";
 
 jest.mock("react-native-worklets", () => require("react-native-worklets/src/mock"));
 jest.mock("react-native-keyboard-controller", () =>
@@ -11,6 +13,19 @@ jest.mock("@react-native-community/netinfo", () =>
 jest.mock("@react-native-async-storage/async-storage", () =>
   require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
 );
+jest.mock("@react-native-community/datetimepicker", () => ({
+  __esModule: true,
+  default: "DateTimePicker",
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
+jest.mock("react-native-reanimated", () => ({
+  ...require("react-native-reanimated/mock"),
+  useReducedMotion: jest.fn(() => true),
+}));
+
+// The preset reports no usable version, which makes the drawer load a deprecated module.
+const [major, minor, patch] = require("react-native/package.json").version.split(".").map(Number);
+Platform.constants.reactNativeVersion = { major, minor, patch };
 
 // Hermes does not implement these constructors.
 delete Intl.PluralRules;
@@ -19,6 +34,17 @@ delete Intl.Segmenter;
 delete Intl.ListFormat;
 
 configure({ asyncUtilTimeout: 15_000 });
+
+beforeEach(() => {
+  Dimensions.set({ window: { ...WINDOW_SIZE, scale: 3, fontScale: 1 } });
+  AppState.currentState = "active";
+  // The preset's AppState mock never calls its listeners. setAppState emits this event.
+  jest
+    .mocked(AppState.addEventListener)
+    .mockImplementation((type, listener) =>
+      DeviceEventEmitter.addListener(`appState:${type}`, listener),
+    );
+});
 
 let consoleWarnings = [];
 

@@ -1,0 +1,10 @@
+// These localStorage keys hold the preview's simulated phone settings.
+
+/** "granted", "denied" or "undetermined" */
+export const PERMISSION_KEY = "dearday-preview.notification-permission";
+
+/** The answer to the address-book prompt: "full", "limited" or "denied". */
+export const ADDRESS_BOOK_ACCESS_KEY = "dearday-preview.address-book-access";
+
+/** The system's text size, for example "2" for 200%. */
+export const FONT_SCALE_KEY = "dearday-preview.font-scale";
