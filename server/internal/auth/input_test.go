@@ -9,18 +9,18 @@ import (
 )
 
 func TestNormalizeAddressAcceptsTypedVariants(t *testing.T) {
-	for input, expected := range map[string]string{
-		" Mara@Example.com ":          "mara@example.com",
-		"mara@example.com\u00a0\n":    "mara@example.com",
-		"mara+gifts@mail.example.com": "mara+gifts@mail.example.com",
-		"o'neil@example.com":          "o'neil@example.com",
-		"mara@Müller.example":         "mara@xn--mller-kva.example",
+	for _, testCase := range []struct{ input, expected string }{
+		{" Mara@Example.com ", "mara@example.com"},
+		{"mara@example.com\u00a0\n", "mara@example.com"},
+		{"mara+gifts@mail.example.com", "mara+gifts@mail.example.com"},
+		{"o'neil@example.com", "o'neil@example.com"},
+		{"mara@Müller.example", "mara@xn--mller-kva.example"},
 	} {
-		t.Run(input, func(t *testing.T) {
-			actual, err := normalizeAddress(input)
+		t.Run(testCase.input, func(t *testing.T) {
+			actual, err := normalizeAddress(testCase.input)
 
 			require.NoError(t, err)
-			assert.Equal(t, expected, actual)
+			assert.Equal(t, testCase.expected, actual)
 		})
 	}
 }

@@ -31,9 +31,9 @@ func getStatus(code api.ErrorCode) int {
 		return http.StatusBadGateway
 	case api.ErrorCodeMailUnavailable:
 		return http.StatusServiceUnavailable
-	case api.ErrorCodeInternalError:
+	default:
+		return http.StatusInternalServerError
 	}
-	return http.StatusInternalServerError
 }
 
 // writeError sends an apierror.Error as it is. It logs any other error and sends internal_error.
