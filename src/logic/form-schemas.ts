@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { EMPTY_ADDRESS } from "./addresses";
 import { type BirthFields, getBirthFields, PLACEHOLDER_YEAR } from "./birthdays";
 import { formatDate, getDaysInMonth, type MonthDay, parseDate } from "./dates";
 import { MAX_YEAR, MIN_YEAR } from "./limits";
@@ -145,7 +146,7 @@ export function getContactFormValues(contact: ContactFields): ContactFormValues 
     interests: contact.interests,
     call_frequency_days: contact.call_frequency_days,
     phone: contact.phone ?? "",
-    address: contact.address ?? { street: "", postcode: "", city: "", country: "" },
+    address: contact.address ?? EMPTY_ADDRESS,
   };
 }
 

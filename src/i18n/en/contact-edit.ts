@@ -1,1 +1,23 @@
-export const contactEdit = {};
+export const contactEdit = {
+  newTitle: "New contact",
+  editTitle: "Edit contact",
+  name: "Name",
+  relation: "Relation",
+  birthday: "Birthday",
+  clearBirthday: "Remove birthday",
+  callFrequency: "Remind me to call",
+  date: { monthDay: "Day and month", year: "Year", optionalYear: "Year (optional)" },
+  phone: {
+    title: "Phone number",
+    message: "Lets you call or send a message straight from Dearday.",
+    label: "Number",
+  },
+  address: {
+    title: "Delivery address",
+    message: "We copy it for you when you send a gift.",
+    street: "Street and number",
+    postcode: "Postcode",
+    city: "City",
+    country: "Country",
+  },
+};
