@@ -1,15 +1,19 @@
 import { createFakeKeyValueStorage } from "@dev/fakes/fake-key-value-storage";
 import { createFakeTokenStorage } from "@dev/fakes/fake-token-storage";
+import { ADDRESS_BOOK_ACCESS_KEY, FONT_SCALE_KEY, PERMISSION_KEY } from "@dev/preview/storage-keys";
 import { storeSession } from "@dev/store-session";
 import type { Page } from "@playwright/test";
+import type { AddressBookAccess } from "@/services/address-book/address-book";
 import type { NotificationPermission } from "@/services/notifications/push-gateway";
 import { type Account, pullAllChanges } from "./accounts";
-
-const PERMISSION_KEY = "dearday-preview.notification-permission";
 
 export interface LaunchOptions {
   /** Defaults to "granted" for a signed-in app and to "undetermined" for a fresh install. */
   notificationPermission?: NotificationPermission;
+  /** The answer to the address-book prompt. Defaults to "full". */
+  addressBookAccess?: AddressBookAccess;
+  /** The phone's text size as a factor. Defaults to 1. */
+  fontScale?: number;
 }
 
 interface Launch extends LaunchOptions {
@@ -20,11 +24,19 @@ interface Launch extends LaunchOptions {
 
 export async function launchApp(
   page: Page,
-  { previewUrl, account, notificationPermission }: Launch,
+  {
+    previewUrl,
+    account,
+    notificationPermission,
+    addressBookAccess = "full",
+    fontScale = 1,
+  }: Launch,
 ): Promise<void> {
   const keyValueStorage = createFakeKeyValueStorage();
   const defaultPermission = account ? "granted" : "undetermined";
   await keyValueStorage.setItem(PERMISSION_KEY, notificationPermission ?? defaultPermission);
+  await keyValueStorage.setItem(ADDRESS_BOOK_ACCESS_KEY, addressBookAccess);
+  await keyValueStorage.setItem(FONT_SCALE_KEY, String(fontScale));
   if (account) {
     const services = { keyValueStorage, tokenStorage: createFakeTokenStorage(keyValueStorage) };
     await storeSession(services, { ...account, changes: await pullAllChanges(account.api) });
