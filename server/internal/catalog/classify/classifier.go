@@ -1,4 +1,4 @@
-// Package classify assigns a category, interests and an age band to a product, from the rules in rules.yaml.
+// Package classify assigns a category, interests and an age band to a product, from the files in rules/.
 package classify
 
 import (
@@ -29,7 +29,7 @@ type Result struct {
 
 // Classifier applies the embedded rules. It is safe for concurrent use.
 type Classifier struct {
-	rules                    ruleFile
+	rules                    ruleSet
 	taxonomy                 taxonomy
 	exclusionMatcher         keywordMatcher
 	ageBandMatcher           keywordMatcher

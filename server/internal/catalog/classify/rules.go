@@ -1,17 +1,23 @@
 package classify
 
 import (
-	"bytes"
 	_ "embed"
 	"fmt"
+	"strings"
 
 	"go.yaml.in/yaml/v3"
 )
 
-//go:embed rules.yaml
-var rulesYAML []byte
+var (
+	//go:embed rules/audience.yaml
+	audienceYAML string
+	//go:embed rules/categories.yaml
+	categoriesYAML string
+	//go:embed rules/interests.yaml
+	interestsYAML string
+)
 
-type ruleFile struct {
+type ruleSet struct {
 	Excluded   rule   `yaml:"excluded"`
 	Alcohol    rule   `yaml:"alcohol"`
 	AgeBands   []rule `yaml:"age_bands"`
@@ -19,7 +25,7 @@ type ruleFile struct {
 	Interests  []rule `yaml:"interests"`
 }
 
-// rule is one entry of rules.yaml, whose comments explain the fields that each section uses.
+// rule is one entry of the files in rules/, whose comments explain the fields that each section uses.
 type rule struct {
 	Slug              string   `yaml:"slug"`
 	TaxonomyIDs       []int    `yaml:"taxonomy"`
@@ -31,12 +37,12 @@ type rule struct {
 	Ages              AgeBand  `yaml:"ages"`
 }
 
-func loadRules() (ruleFile, error) {
-	var rules ruleFile
-	decoder := yaml.NewDecoder(bytes.NewReader(rulesYAML))
+func loadRules() (ruleSet, error) {
+	var rules ruleSet
+	decoder := yaml.NewDecoder(strings.NewReader(audienceYAML + categoriesYAML + interestsYAML))
 	decoder.KnownFields(true)
 	if err := decoder.Decode(&rules); err != nil {
-		return ruleFile{}, fmt.Errorf("parse rules.yaml: %w", err)
+		return ruleSet{}, fmt.Errorf("parse classification rules: %w", err)
 	}
 	return rules, nil
 }

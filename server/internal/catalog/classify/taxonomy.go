@@ -13,7 +13,7 @@ import (
 //go:embed taxonomy.gen.tsv
 var taxonomyTSV string
 
-// lineage holds the ids that rules.yaml lists for a node of Google's taxonomy and its ancestors, deepest first.
+// lineage holds the ids that the rules list for a node of Google's taxonomy and its ancestors, deepest first.
 type lineage []int
 
 // taxonomy maps ids and normalised English and German paths to their lineage.
