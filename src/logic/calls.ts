@@ -14,6 +14,8 @@ export const CALL_FREQUENCIES = [
   { name: "quarterly", days: 90 },
 ] as const;
 
+type CallFrequencyName = (typeof CALL_FREQUENCIES)[number]["name"];
+
 export type CallStatus = "on_track" | "due_soon" | "overdue";
 export type CallRecords = Pick<Records, "settings" | "reminderOverrides">;
 
@@ -35,6 +37,10 @@ export interface CallCycle {
   /** The elapsed share of the interval, from 0 to 1. */
   progress: number;
   status: CallStatus;
+}
+
+export function getCallFrequencyName(frequencyDays: number | null): CallFrequencyName {
+  return CALL_FREQUENCIES.find(({ days }) => days === frequencyDays)?.name ?? "never";
 }
 
 /** Null when `contact` is paused or has no call frequency. */

@@ -1,1 +1,50 @@
-export const calls = {};
+export const calls = {
+  title: "Calls",
+  call: "Call",
+  message: "Message",
+  callPerson: "Call {{name}}",
+  messagePerson: "Message {{name}}",
+  due: {
+    inDays: "In {{dayCount}} days",
+    late_one: "{{count}} day late",
+    late_other: "{{count}} days late",
+    next: "Next call {{date}}",
+    since: "Due since {{date}}",
+    snoozed: "Snoozed until {{date}}",
+  },
+  frequency: {
+    title: "Remind me to call",
+    hint: "Choose how often you’d like to talk",
+    change: "Change",
+    changeLabel: "Change how often to call",
+    saved: "Call reminder: {{frequency}}",
+  },
+  paused: {
+    title: "No call reminders",
+    message: "They rest while reminders are paused.",
+  },
+  lastCall: {
+    today: "Last called today",
+    yesterday: "Last called yesterday",
+    onDate: "Last called {{date}}",
+    none: "No call noted yet",
+    change: "Change the date",
+    question: "When did you last talk?",
+    saved: "Last call set to {{date}}",
+  },
+  logged: "Call with {{name}} noted",
+  prompt: {
+    title: "Did you reach {{name}}?",
+    withReminder: "If you did, we’ll note the call and remind you again on {{date}}.",
+    withoutReminder: "If you did, we’ll note it as your last call.",
+    completesOccasion: "“{{title}}” will be marked as done.",
+    confirm: "Yes, we talked",
+    cancel: "Not this time",
+  },
+  unavailable: {
+    call: "This device can’t make calls.",
+    message: "This device can’t send text messages.",
+    copyNumber: "Copy number",
+    copied: "Number copied",
+  },
+};
