@@ -19,6 +19,8 @@ export interface Formats {
   formatMonthYear(date: string): string;
   /** "€44.90" */
   formatPrice(cents: number): string;
+  /** "44.90", or "20" for whole euros */
+  formatAmount(cents: number): string;
   /** "2,000" or "19.99" */
   formatNumber(value: number): string;
 }
@@ -36,6 +38,7 @@ function createFormats(languageTag: string): Formats {
   const formatWeekday = createDateFormatter(languageTag, { weekday: "long" });
   const formatDayMonth = createDateFormatter(languageTag, { day: "numeric", month: "long" });
   const priceFormat = new Intl.NumberFormat(languageTag, { style: "currency", currency: "EUR" });
+  const centsFormat = new Intl.NumberFormat(languageTag, { minimumFractionDigits: 2 });
   const numberFormat = new Intl.NumberFormat(languageTag);
   return {
     languageTag,
@@ -51,6 +54,7 @@ function createFormats(languageTag: string): Formats {
     formatShortMonth: createDateFormatter(languageTag, { month: "short" }),
     formatMonthYear: createDateFormatter(languageTag, { month: "long", year: "numeric" }),
     formatPrice: (cents) => priceFormat.format(cents / 100),
+    formatAmount: (cents) => (cents % 100 === 0 ? numberFormat : centsFormat).format(cents / 100),
     formatNumber: (value) => numberFormat.format(value),
   };
 }

@@ -1,0 +1,65 @@
+import { z } from "zod";
+import { MS_PER_DAY } from "./dates";
+import {
+  createEmptyGift,
+  findProductGift,
+  getGiftOccasion,
+  getProductFields,
+  listContactGifts,
+  type ProductSummary,
+  type Recipient,
+} from "./gifts";
+import type { Draft, Gift } from "./records";
+
+const CHECKOUT_LIFETIME_MS = MS_PER_DAY;
+
+export const pendingCheckoutSchema = z.object({
+  /** Assigned in advance, so that confirming twice records one gift. */
+  giftId: z.string(),
+  contactId: z.string(),
+  occasion: z.object({
+    occasion_id: z.string().nullable(),
+    occurrence_date: z.string().nullable(),
+  }),
+  product: z.object({
+    id: z.string(),
+    title: z.string(),
+    partner: z.string(),
+    price_cents: z.number(),
+  }),
+  /** Epoch milliseconds. */
+  startedAt: z.number(),
+});
+
+/** A checkout that was opened and that the user has not yet confirmed or declined. */
+export type PendingCheckout = z.infer<typeof pendingCheckoutSchema>;
+
+export function createPendingCheckout(
+  { id, title, partner, price_cents }: ProductSummary,
+  { contact, occurrence }: Recipient,
+  { giftId, now }: { giftId: string; now: number },
+): PendingCheckout {
+  return {
+    giftId,
+    contactId: contact.id,
+    occasion: getGiftOccasion(occurrence),
+    product: { id, title, partner, price_cents },
+    startedAt: now,
+  };
+}
+
+export function isCheckoutExpired({ startedAt }: PendingCheckout, now: number): boolean {
+  return now - startedAt >= CHECKOUT_LIFETIME_MS;
+}
+
+/** The contact's bookmarked idea of the same product becomes the order. */
+export function buildOrderedGift(checkout: PendingCheckout, gifts: readonly Gift[]): Draft<Gift> {
+  const { giftId, contactId, occasion, product, startedAt } = checkout;
+  const idea = findProductGift(listContactGifts(gifts, contactId), product.id, "idea");
+  return {
+    ...(idea ?? createEmptyGift(contactId, giftId, startedAt)),
+    ...getProductFields(product),
+    ...occasion,
+    status: "ordered",
+  };
+}
