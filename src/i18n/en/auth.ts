@@ -1,1 +1,55 @@
-export const auth = {};
+export const auth = {
+  tagline: "Every birthday remembered.\nEvery gift on time.",
+  emailLabel: "Your e-mail address",
+  emailPlaceholder: "name@example.com",
+  sendCode: "Send me a code",
+  freeOfCharge: "Free, with no ads and no tracking.",
+  readPrivacyPromise: "Read our privacy promise",
+  sessionExpired: {
+    title: "Please sign in again",
+    message: "Your session has ended. Everything you saved is still on this phone.",
+  },
+  accountDeleted: {
+    title: "Your account is deleted",
+    message: "Your contacts, notes and gifts are gone from our server and from this phone.",
+  },
+  replaceAccount: {
+    title: "Switch to another account?",
+    message_one:
+      "{{count}} change for {{email}} exists only on this phone. Signing in with another address deletes it.",
+    message_other:
+      "{{count}} changes for {{email}} exist only on this phone. Signing in with another address deletes them.",
+    confirm: "Switch anyway",
+    cancel: "Keep my changes",
+  },
+  errors: {
+    connectionMessage: "Signing in needs the internet. Check your connection and try again.",
+    rateLimitTitle: "Too many attempts",
+    retryInSeconds_one: "Try again in {{count}} second.",
+    retryInSeconds_other: "Try again in {{count}} seconds.",
+    retryInMinutes_one: "Try again in {{count}} minute.",
+    retryInMinutes_other: "Try again in {{count}} minutes.",
+    retryInHours_one: "Try again in {{count}} hour.",
+    retryInHours_other: "Try again in {{count}} hours.",
+    enterExistingCode: "I already have a code",
+    mailTitle: "We couldn’t send the e-mail",
+    mailMessage: "Check the address, or try again in a few minutes.",
+    serverTitle: "Something went wrong",
+    serverMessage: "The fault is on our side. Please try again in a moment.",
+  },
+  code: {
+    title: "Enter your code",
+    sentTo: "We sent 6 digits to",
+    label: "6-digit code",
+    verifying: "Checking your code…",
+    spamHint: "Check your spam folder",
+    resendIn: "Resend in {{time}}",
+    resend: "Send a new code",
+    resent: "A new code is on its way.",
+    invalid_zero: "Code invalid. No attempts left.",
+    invalid_one: "Code invalid. {{count}} attempt left.",
+    invalid_other: "Code invalid. {{count}} attempts left.",
+    expired: "This code has expired.",
+    newCodeRequired: "Request a new code to continue.",
+  },
+};
