@@ -42,9 +42,9 @@ function listOccurrences(
   return occurrences;
 }
 
-function getOccasionReminder(
+export function getOccasionReminder(
   occurrence: Occurrence,
-  overridesById: OverridesById,
+  overridesById: OverridesById = new Map(),
 ): OccurrenceReminder {
   const { contact, occasion, date } = occurrence;
   const id = getReminderId("occasion", occasion.id, date);

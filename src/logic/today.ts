@@ -1,6 +1,7 @@
 import { groupBy } from "./collections";
 import { addDays } from "./dates";
 import { listUpcomingOccurrences, type Occurrence } from "./occasions";
+import type { Gift, Note } from "./records";
 import {
   compareReminders,
   computeReminders,
@@ -23,6 +24,11 @@ export interface TodayModel {
   /** Days 8 to 30. */
   later: Reminder[];
 }
+
+/** The model's lists, in display order. */
+export const TODAY_SECTIONS = ["dueNow", "belated", "nextSevenDays", "later"] as const;
+
+export type TodaySection = (typeof TODAY_SECTIONS)[number];
 
 type Group =
   "belated" | "overdueCalls" | "todaysOccasions" | "otherDue" | "nextSevenDays" | "later";
@@ -65,7 +71,32 @@ export function computeTodayModel(records: ReminderRecords, today: string): Toda
   };
 }
 
+/** The rows of a section. The countdown card takes the place of its occasion's row on the day. */
+export function listSectionRows(model: TodayModel, section: TodaySection): Reminder[] {
+  if (section !== "dueNow") return model[section];
+  return model.dueNow.filter(
+    (reminder) => reminder.type !== "occasion" || reminder.occurrence !== model.nextOccurrence,
+  );
+}
+
 /** The number on the drawer's Today entry. */
 export function countDueReminders(records: ReminderRecords, today: string): number {
   return computeTodayModel(records, today).dueNow.length;
+}
+
+export function findLatestNote(notes: readonly Note[], contactId: string): Note | undefined {
+  return notes
+    .filter((note) => note.contact_id === contactId)
+    .sort((first, second) => Date.parse(second.created_at) - Date.parse(first.created_at))[0];
+}
+
+/** A gift that is ordered or given for this occurrence of the occasion. */
+export function findArrangedGift(
+  gifts: readonly Gift[],
+  { occasion, date }: Occurrence,
+): Gift | undefined {
+  return gifts.find(
+    (gift) =>
+      gift.status !== "idea" && gift.occasion_id === occasion.id && gift.occurrence_date === date,
+  );
 }

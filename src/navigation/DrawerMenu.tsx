@@ -7,7 +7,7 @@ import { BrandMark } from "@/components/BrandMark";
 import { Icon } from "@/components/ui/Icon";
 import { ThemedText } from "@/components/ui/ThemedText";
 import { Touchable } from "@/components/ui/Touchable";
-import { useRecords } from "@/hooks/use-records";
+import { useReminderRecords } from "@/hooks/use-records";
 import { useToday } from "@/hooks/use-today";
 import { countDueReminders } from "@/logic/today";
 import { applyOpacity } from "@/theme/colors";
@@ -61,7 +61,7 @@ function MenuItem({ entry, isActive, dueCount, onPress }: MenuItemProps): ReactN
 
 export function DrawerMenu({ state, navigation }: DrawerContentComponentProps): ReactNode {
   const insets = useSafeAreaInsets();
-  const records = useRecords();
+  const records = useReminderRecords();
   const today = useToday();
   const dueCount = useMemo(() => countDueReminders(records, today), [records, today]);
 

@@ -9,7 +9,7 @@ import type { Contact } from "@/logic/records";
 import { usePendingCall } from "./use-pending-call";
 
 /** The props of a `Button` or an `IconButton`. */
-interface PhoneAction {
+export interface ButtonAction {
   icon: IconName;
   label: string;
   "aria-label": string;
@@ -17,7 +17,7 @@ interface PhoneAction {
 }
 
 /** Returns Call and Message, or no action when `contact` has no number that can be dialled. */
-export function usePhoneActions({ id, name, phone }: Contact): PhoneAction[] {
+export function usePhoneActions({ id, name, phone }: Contact): ButtonAction[] {
   const { t } = useTranslation();
   const { linkOpener, clipboard } = useServices();
   const showSnackbar = useSnackbar();

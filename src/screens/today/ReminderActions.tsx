@@ -1,0 +1,88 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { type ButtonAction, usePhoneActions } from "@/components/calls/use-phone-actions";
+import { Button } from "@/components/ui/Button";
+import { IconButton } from "@/components/ui/IconButton";
+import { WrappingRow } from "@/components/ui/WrappingRow";
+import { useToday } from "@/hooks/use-today";
+import { getSnoozeOptions } from "@/logic/edits";
+import type { Reminder } from "@/logic/reminders";
+import { SPACE } from "@/theme/metrics";
+import { useMarkDone } from "./use-mark-done";
+
+export interface ReminderActionsProps {
+  reminder: Reminder;
+  onSnooze: (reminder: Reminder) => void;
+}
+
+const ACTION_ICONS = {
+  calledToday: "checkmark",
+  snooze: "time-outline",
+  findGift: "gift-outline",
+  done: "checkmark-circle-outline",
+} as const;
+
+const LABELLED_ACTION_COUNT = 2;
+
+/** Returns the actions of a due reminder, the most used first. */
+function useReminderActions({ reminder, onSnooze }: ReminderActionsProps): ButtonAction[] {
+  const { contact } = reminder;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const markDone = useMarkDone();
+  const phoneActions = usePhoneActions(contact);
+  const canSnooze = getSnoozeOptions(reminder, useToday()).length > 0;
+
+  function buildAction(actionName: keyof typeof ACTION_ICONS, onPress: () => void): ButtonAction {
+    const label = t(`today.actions.${actionName}`);
+    return {
+      icon: ACTION_ICONS[actionName],
+      label,
+      "aria-label": `${label}: ${contact.name}`,
+      onPress,
+    };
+  }
+
+  const snoozeActions = canSnooze ? [buildAction("snooze", () => onSnooze(reminder))] : [];
+  if (reminder.type === "call") {
+    return [
+      buildAction("calledToday", () => markDone(reminder)),
+      ...snoozeActions,
+      ...phoneActions,
+    ];
+  }
+
+  const doneAction = buildAction("done", () => markDone(reminder));
+  if (reminder.type === "occasion") return [...phoneActions, doneAction];
+
+  const giftParams = { contactId: contact.id, occasionId: reminder.occurrence.occasion.id };
+  const findGiftAction = buildAction("findGift", () =>
+    navigation.navigate("ContactGiftIdeas", giftParams),
+  );
+  return [findGiftAction, ...snoozeActions, doneAction];
+}
+
+/** One line of actions: the first two with a label, the others as icons. */
+export function ReminderActions(props: ReminderActionsProps): ReactNode {
+  const actions = useReminderActions(props);
+  return (
+    <WrappingRow style={styles.row}>
+      {actions.slice(0, LABELLED_ACTION_COUNT).map((action) => (
+        <Button key={action.icon} {...action} variant="secondary" size="small" />
+      ))}
+      <View style={styles.icons}>
+        {actions.slice(LABELLED_ACTION_COUNT).map((action) => (
+          <IconButton key={action.icon} {...action} color="link" />
+        ))}
+      </View>
+    </WrappingRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The right padding aligns the last icon, not its touch target, with the badge above.
+  row: { paddingLeft: SPACE.lg, paddingRight: 6, paddingBottom: SPACE.md },
+  icons: { flexDirection: "row", marginLeft: "auto" },
+});
