@@ -14,12 +14,19 @@ import { FormTextField } from "./ui/FormTextField";
 
 interface AddressSheetProps extends SheetVisibility {
   address: Address | null;
+  saveLabel?: string;
   /** Receives null when the user deleted the address or emptied every field. */
   onSave: (address: Address | null) => void;
 }
 
 /** Saving also closes the sheet. Give it the `key` of `useSheet`, which resets the form. */
-export function AddressSheet({ isOpen, onClose, address, onSave }: AddressSheetProps): ReactNode {
+export function AddressSheet({
+  isOpen,
+  onClose,
+  address,
+  saveLabel,
+  onSave,
+}: AddressSheetProps): ReactNode {
   const { t } = useTranslation();
   const isNarrow = useIsNarrowLayout();
   const { control, formState, handleSubmit, setFocus } = useForm({
@@ -48,6 +55,7 @@ export function AddressSheet({ isOpen, onClose, address, onSave }: AddressSheetP
       title={t("contactEdit.address.title")}
       message={t("contactEdit.address.message")}
       isDirty={formState.isDirty}
+      saveLabel={saveLabel}
       onSave={submitForm}
       onDelete={address ? () => saveAddress(null) : undefined}
     >

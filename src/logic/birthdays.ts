@@ -43,6 +43,12 @@ export function getBirthFields(occasion: Pick<Occasion, "date" | "has_year"> | n
   return { birth_day: day, birth_month: month, birth_year: occasion.has_year ? year : null };
 }
 
+/** Null when the birth year is unknown. */
+export function getBirthDate(contact: BirthFields): string | null {
+  const { birth_day: day, birth_month: month, birth_year: year } = contact;
+  return day === null || month === null || year === null ? null : formatDate({ year, month, day });
+}
+
 /** The completed years on `date`, or null when the birth year is unknown. */
 export function getAgeOnDate(contact: BirthFields, date: string): number | null {
   const { birth_day: day, birth_month: month, birth_year: birthYear } = contact;

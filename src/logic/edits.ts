@@ -1,12 +1,23 @@
 import { getBirthdayOccasion, getBirthFields, isBirthdayOccasion } from "./birthdays";
 import { type CallRecords, getCallCycle } from "./calls";
 import { addDays } from "./dates";
+import type { ContactFields } from "./form-schemas";
 import type { Contact, DeletableRecordType, Draft, Edit, Occasion, Records } from "./records";
 import type { Reminder } from "./reminders";
 
 const SNOOZE_DAYS = [1, 3] as const;
 
 export type SnoozeDays = (typeof SNOOZE_DAYS)[number];
+
+export const EMPTY_CONTACT_FIELDS: ContactFields = {
+  name: "",
+  relation: "friend",
+  ...getBirthFields(null),
+  interests: [],
+  call_frequency_days: null,
+  address: null,
+  phone: null,
+};
 
 function buildTombstoneEdit(recordType: DeletableRecordType, id: string): Edit {
   return { type: "tombstone", record: { record_type: recordType, id } };
@@ -24,14 +35,8 @@ export function buildDeleteEdits(
 export function createEmptyContact(id: string, now: number): Draft<Contact> {
   return {
     id,
-    name: "",
-    relation: "friend",
-    ...getBirthFields(null),
-    interests: [],
-    call_frequency_days: null,
+    ...EMPTY_CONTACT_FIELDS,
     last_called_at: null,
-    address: null,
-    phone: null,
     address_book_id: null,
     reminders_paused: false,
     created_at: new Date(now).toISOString(),

@@ -161,3 +161,17 @@ export function getOccasionFormValues(occasion: OccasionFields): OccasionFormVal
     lead_days: occasion.lead_days,
   };
 }
+
+export function getNewOccasionFormValues(
+  contact: BirthFields,
+  defaultLeadDays: number,
+): OccasionFormValues {
+  return {
+    kind: contact.birth_day === null ? "birthday" : "anniversary",
+    title: "",
+    monthDay: null,
+    year: "",
+    repeats_yearly: true,
+    lead_days: defaultLeadDays,
+  };
+}

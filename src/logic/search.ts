@@ -3,6 +3,8 @@ import { groupBy } from "./collections";
 import type { Contact, Note } from "./records";
 import { cleanText, foldText } from "./text";
 
+const EXCERPT_LEADING_WORD_COUNT = 4;
+
 interface SearchIndexEntry {
   contact: Contact;
   nameText: string;
@@ -17,6 +19,13 @@ export interface SearchResult {
   contact: Contact;
   /** The note to show as the reason for the match. Null when the name alone matches. */
   matchedNote: Note | null;
+}
+
+/** Concatenated, the three parts give the excerpt. `match` is a whole word. */
+interface NoteExcerpt {
+  prefix: string;
+  match: string;
+  suffix: string;
 }
 
 /** One word of a query, folded with its umlauts as "u" and as "ue". */
@@ -92,4 +101,21 @@ export function searchContacts(index: SearchIndex, query: string): SearchResult[
     }
   }
   return [...nameMatches, ...noteMatches];
+}
+
+/** `body` on one line, from shortly before its first word that matches `query` where `name` does not. */
+export function getNoteExcerpt(body: string, name: string, query: string): NoteExcerpt {
+  const nameText = getSearchText(name);
+  const terms = parseSearchQuery(query).filter((term) => !matchesTerm(nameText, term));
+  const words = cleanText(body).split(" ");
+  const matchIndex = words.findIndex((word) =>
+    terms.some((term) => matchesTerm(getSearchText(word), term)),
+  );
+  const startIndex = Math.max(0, matchIndex - EXCERPT_LEADING_WORD_COUNT);
+  const ellipsis = startIndex > 0 ? "… " : "";
+  return {
+    prefix: ellipsis + [...words.slice(startIndex, matchIndex), ""].join(" "),
+    match: words[matchIndex] ?? "",
+    suffix: ["", ...words.slice(matchIndex + 1)].join(" "),
+  };
 }

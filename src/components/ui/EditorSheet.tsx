@@ -12,6 +12,7 @@ interface EditorSheetProps extends SheetVisibility {
   message?: string;
   /** When true, closing the sheet asks first. */
   isDirty: boolean;
+  saveLabel?: string;
   onSave: () => void;
   onDelete?: () => void;
   children: ReactNode;
@@ -20,6 +21,7 @@ interface EditorSheetProps extends SheetVisibility {
 /** A short form in a sheet. See `useSheet` for resetting the form on each opening. */
 export function EditorSheet({
   isDirty,
+  saveLabel,
   onClose,
   onSave,
   onDelete,
@@ -42,7 +44,11 @@ export function EditorSheet({
               onPress={onDelete}
             />
           )}
-          <Button label={t("common.save")} onPress={() => onSave()} style={styles.saveButton} />
+          <Button
+            label={saveLabel ?? t("common.save")}
+            onPress={() => onSave()}
+            style={styles.saveButton}
+          />
         </WrappingRow>
       }
     >

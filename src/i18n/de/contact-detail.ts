@@ -1,3 +1,66 @@
 import type { Translations } from "../en";
 
-export const contactDetail: Translations["contactDetail"] = {};
+export const contactDetail: Translations["contactDetail"] = {
+  turnsAge: "Wird {{when}} {{age}}",
+  nextOccasion: "{{title}} {{when}}",
+  findGift: "Geschenk finden",
+  showMore: "Mehr anzeigen",
+  occasions: {
+    title: "Anlässe",
+    add: "Anlass hinzufügen",
+    emptyTitle: "Noch keine Anlässe",
+    emptyMessage: "Trag den Geburtstag oder einen anderen wichtigen Tag ein.",
+    yearly: "Jährlich",
+    yearlySince: "Jährlich seit {{year}}",
+    yearlyFrom: "Jährlich ab {{year}}",
+    once: "Einmalig {{year}}",
+    passed: "War im Jahr {{year}}",
+    giftAlert_one: "Hinweis {{count}} Tag vorher",
+    giftAlert_other: "Hinweis {{count}} Tage vorher",
+    noGiftAlert: "kein Hinweis vorab",
+    newTitle: "Neuer Anlass",
+    editTitle: "Anlass bearbeiten",
+    deleted: "Anlass gelöscht",
+  },
+  occasionFields: {
+    kind: "Art des Anlasses",
+    title: "Titel",
+    titleExample: "Zum Beispiel Abitur",
+    repeatsYearly: "Jährlich wiederholen",
+    date: "Datum",
+    giftAlert: "Geschenkhinweis",
+  },
+  notes: {
+    title: "Notizen",
+    add: "Notiz hinzufügen",
+    emptyTitle: "Noch keine Notizen",
+    emptyMessage: "Halte Wünsche fest, sobald du sie hörst.",
+    newTitle: "Neue Notiz",
+    editTitle: "Notiz bearbeiten",
+    label: "Notiz",
+    placeholder: "Alles, was du dir merken möchtest",
+    counter: "{{length}} von {{maxLength}} Zeichen",
+    deleted: "Notiz gelöscht",
+  },
+  details: {
+    title: "Angaben",
+    born: "Geboren am {{date}}",
+    age_one: "{{count}} Jahr alt",
+    age_other: "{{count}} Jahre alt",
+    noAddress: "Noch nicht eingetragen",
+    addressRemoved: "Adresse entfernt",
+  },
+  pause: {
+    action: "Erinnerungen pausieren",
+    title: "Erinnerungen für {{name}} pausieren?",
+    message:
+      "Dearday meldet sich dann nicht mehr zu Anlässen, Geschenken und Anrufen. Deine Notizen und alles andere bleiben hier, solange du möchtest.",
+    done: "Erinnerungen für {{name}} sind pausiert",
+  },
+  paused: {
+    title: "Erinnerungen sind pausiert",
+    message: "Alles, was du zu {{name}} festgehalten hast, bleibt hier, solange du möchtest.",
+    resume: "Erinnerungen fortsetzen",
+    resumed: "Erinnerungen für {{name}} sind wieder an",
+  },
+};

@@ -9,6 +9,11 @@ export const contactEdit: Translations["contactEdit"] = {
   clearBirthday: "Geburtstag entfernen",
   callFrequency: "An Anrufe erinnern",
   date: { monthDay: "Tag und Monat", year: "Jahr", optionalYear: "Jahr (optional)" },
+  deleted: {
+    title: "Dieser Kontakt wurde auf einem anderen Handy gelöscht",
+    message: "Deine Eingaben sind noch da. Du kannst sie als neuen Kontakt speichern.",
+    saveAsNew: "Als neuen Kontakt speichern",
+  },
   phone: {
     title: "Telefonnummer",
     message: "Damit kannst du direkt aus Dearday anrufen oder schreiben.",

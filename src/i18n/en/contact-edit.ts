@@ -7,6 +7,11 @@ export const contactEdit = {
   clearBirthday: "Remove birthday",
   callFrequency: "Remind me to call",
   date: { monthDay: "Day and month", year: "Year", optionalYear: "Year (optional)" },
+  deleted: {
+    title: "This contact was deleted on another phone",
+    message: "What you see below is still here. You can save it as a new contact.",
+    saveAsNew: "Save as new contact",
+  },
   phone: {
     title: "Phone number",
     message: "Lets you call or send a message straight from Dearday.",

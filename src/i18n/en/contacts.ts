@@ -1,1 +1,32 @@
-export const contacts = {};
+export const contacts = {
+  count_one: "{{formattedCount}} person",
+  count_other: "{{formattedCount}} people",
+  paused: "Paused",
+  search: {
+    label: "Search names and notes",
+    nameMatches: "Names",
+    noteMatches: "In notes",
+    noMatchTitle: "Nobody found",
+    noMatchMessage: "No name or note contains “{{query}}”. Try a shorter word.",
+    showAll: "Show everyone",
+  },
+  delete: {
+    title: "Delete {{name}}?",
+    message: "This can’t be undone. On all your phones, you will lose:",
+    details: "Details and all reminders",
+    occasions_one: "{{count}} occasion",
+    occasions_other: "{{count}} occasions",
+    notes_one: "{{count}} note",
+    notes_other: "{{count}} notes",
+    gifts_one: "{{count}} gift or idea",
+    gifts_other: "{{count}} gifts and ideas",
+    pauseInstead: "Keep everything and pause reminders",
+    confirm: "Delete contact",
+    done: "{{name}} was deleted",
+  },
+  deleted: {
+    title: "This contact was deleted",
+    message: "It was removed from your account, perhaps on another phone.",
+    showContacts: "Show contacts",
+  },
+};

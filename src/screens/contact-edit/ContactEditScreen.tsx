@@ -1,11 +1,12 @@
-import type { ReactNode } from "react";
-import { Screen } from "@/components/ui/Screen";
-import { ScreenHeader } from "@/components/ui/ScreenHeader";
+import { type ReactNode, useState } from "react";
+import { DeletedContactView } from "@/components/DeletedContactView";
+import { useContact } from "@/hooks/use-records";
+import type { StackScreenProps } from "@/navigation/routes";
+import { ContactForm } from "./ContactForm";
 
-export function ContactEditScreen(): ReactNode {
-  return (
-    <Screen>
-      <ScreenHeader button="close" title="ContactEdit" />
-    </Screen>
-  );
+export function ContactEditScreen({ route }: StackScreenProps<"ContactEdit">): ReactNode {
+  // The form outlives a deletion on another phone, so that the typed text is not lost.
+  const [initialContact] = useState(useContact(route.params?.contactId));
+  if (route.params && !initialContact) return <DeletedContactView />;
+  return <ContactForm initialContact={initialContact} />;
 }

@@ -1,0 +1,71 @@
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import Animated, { FadeIn, LinearTransition } from "react-native-reanimated";
+import { Card, CardSegment } from "@/components/ui/Card";
+import { LinkButton } from "@/components/ui/LinkButton";
+import { SectionHeader } from "@/components/ui/SectionHeader";
+import { DURATION_MS } from "@/theme/metrics";
+
+const INITIAL_ROW_COUNT = 5;
+const ROW_COUNT_STEP = 25;
+
+interface RecordSectionProps<TItem> {
+  title: string;
+  /** Spoken for the "Add" button. */
+  addLabel: string;
+  items: readonly TItem[];
+  emptyRow: ReactNode;
+  getKey: (item: TItem) => string;
+  renderRow: (item: TItem) => ReactNode;
+  onAdd: () => void;
+}
+
+/** A card of a contact's records. A long list grows on request, so later sections stay in reach. */
+export function RecordSection<TItem>({
+  title,
+  addLabel,
+  items,
+  emptyRow,
+  getKey,
+  renderRow,
+  onAdd,
+}: RecordSectionProps<TItem>): ReactNode {
+  const { t } = useTranslation();
+  const [maxRowCount, setMaxRowCount] = useState(INITIAL_ROW_COUNT);
+  const visibleItems = items.slice(0, maxRowCount);
+  return (
+    <>
+      <SectionHeader
+        title={title}
+        action={<LinkButton label={t("common.add")} aria-label={addLabel} onPress={onAdd} />}
+      />
+      {items.length === 0 && <Card>{emptyRow}</Card>}
+      <View>
+        {visibleItems.map((item, index) => (
+          <Animated.View
+            key={getKey(item)}
+            entering={FadeIn.duration(DURATION_MS.medium)}
+            layout={LinearTransition.duration(DURATION_MS.medium)}
+          >
+            <CardSegment index={index} segmentCount={visibleItems.length}>
+              {renderRow(item)}
+            </CardSegment>
+          </Animated.View>
+        ))}
+      </View>
+      {items.length > maxRowCount && (
+        <LinkButton
+          icon="chevron-down"
+          label={t("contactDetail.showMore")}
+          onPress={() => setMaxRowCount(maxRowCount + ROW_COUNT_STEP)}
+          style={styles.showMoreButton}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  showMoreButton: { alignSelf: "center" },
+});

@@ -1,0 +1,113 @@
+import { useNavigation } from "@react-navigation/native";
+import type { TFunction } from "i18next";
+import { memo, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Keyboard, StyleSheet } from "react-native";
+import { ContactAvatar } from "@/components/ContactAvatar";
+import { Badge } from "@/components/ui/Badge";
+import { Icon } from "@/components/ui/Icon";
+import { ListRow } from "@/components/ui/ListRow";
+import { ThemedText } from "@/components/ui/ThemedText";
+import { useFormats } from "@/hooks/use-formats";
+import { useToday } from "@/hooks/use-today";
+import type { CallStatus } from "@/logic/calls";
+import { getDaysBetween } from "@/logic/dates";
+import type { Occurrence } from "@/logic/occasions";
+import { getOccasionTitle } from "@/logic/reminder-texts";
+import type { SearchResult } from "@/logic/search";
+import { ICON_SIZE } from "@/theme/metrics";
+import { MatchedNote } from "./MatchedNote";
+import { SwipeToDelete } from "./SwipeToDelete";
+
+const MAX_COUNTDOWN_DAYS = 30;
+
+interface ContactRowProps extends SearchResult {
+  query: string;
+  nextOccurrence: Occurrence | undefined;
+  callStatus: CallStatus | undefined;
+  isSwiped: boolean;
+  onSwipeChange: (contactId: string, isSwiped: boolean) => void;
+  onDelete: (contactId: string) => void;
+}
+
+function formatCountdown(t: TFunction, dayCount: number): string | undefined {
+  if (dayCount > MAX_COUNTDOWN_DAYS) return undefined;
+  if (dayCount === 0) return t("common.today");
+  return dayCount === 1 ? t("common.tomorrow") : t("common.days", { count: dayCount });
+}
+
+export const ContactRow = memo(function ContactRow({
+  contact,
+  matchedNote,
+  query,
+  nextOccurrence,
+  callStatus,
+  isSwiped,
+  onSwipeChange,
+  onDelete,
+}: ContactRowProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatShortDayMonth } = useFormats();
+  const navigation = useNavigation();
+  const today = useToday();
+  const isPaused = contact.reminders_paused;
+
+  function getSummary(): string {
+    const relation = t(`labels.relation.${contact.relation}`);
+    if (isPaused) return `${relation} · ${t("contacts.paused")}`;
+    if (!nextOccurrence) return relation;
+    const unbreakableDate = formatShortDayMonth(nextOccurrence.date).replace(" ", "\u00A0");
+    return `${relation} · ${getOccasionTitle(t, nextOccurrence.occasion)} ${unbreakableDate}`;
+  }
+
+  function openContact(): void {
+    Keyboard.dismiss();
+    navigation.navigate("ContactDetail", { contactId: contact.id });
+  }
+
+  const summary = getSummary();
+  const hasCountdown = nextOccurrence && !isPaused && !matchedNote;
+  const countdown = hasCountdown
+    ? formatCountdown(t, getDaysBetween(today, nextOccurrence.date))
+    : undefined;
+  const callLabel = callStatus && t(`common.callStatus.${callStatus}`);
+  const labelParts = [contact.name, summary, countdown, callLabel, matchedNote?.body];
+
+  return (
+    <SwipeToDelete
+      isOpen={isSwiped}
+      onOpenChange={(isOpen) => onSwipeChange(contact.id, isOpen)}
+      onDelete={() => onDelete(contact.id)}
+    >
+      <ListRow
+        aria-label={labelParts.filter(Boolean).join(", ")}
+        accessibilityActions={[{ name: "delete", label: t("common.delete") }]}
+        onAccessibilityAction={() => onDelete(contact.id)}
+        leading={<ContactAvatar contact={contact} callStatus={callStatus} />}
+        title={contact.name}
+        titleVariant="bodyStrong"
+        maxTitleLines={2}
+        subtitle={
+          <>
+            <ThemedText variant="small" color="textSecondary">
+              {summary}
+            </ThemedText>
+            {matchedNote && (
+              <MatchedNote body={matchedNote.body} contactName={contact.name} query={query} />
+            )}
+          </>
+        }
+        value={countdown && <Badge label={countdown} color="occasion" />}
+        accessory={
+          isPaused && <Icon name="moon-outline" size={ICON_SIZE.small} color="textSecondary" />
+        }
+        onPress={openContact}
+        style={matchedNote && styles.topAligned}
+      />
+    </SwipeToDelete>
+  );
+});
+
+const styles = StyleSheet.create({
+  topAligned: { alignItems: "flex-start" },
+});
