@@ -1,10 +1,10 @@
 import { type ComponentProps, type ReactNode, useState } from "react";
-import { StyleSheet, View } from "react-native";
-import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
+import { StyleSheet } from "react-native";
+import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useBottomPadding } from "@/hooks/use-bottom-padding";
 import { SCREEN_PADDING, SPACE } from "@/theme/metrics";
-import { useTheme } from "@/theme/use-theme";
+import { ScreenFooter } from "./ScreenFooter";
 
 interface ScrollBodyProps extends ComponentProps<typeof KeyboardAwareScrollView> {
   /** The main button. It stays visible above the keyboard and the home indicator. */
@@ -17,7 +17,6 @@ export function ScrollBody({
   contentContainerStyle,
   ...scrollProps
 }: ScrollBodyProps): ReactNode {
-  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const bottomPadding = useBottomPadding();
   const [footerHeight, setFooterHeight] = useState(0);
@@ -35,18 +34,11 @@ export function ScrollBody({
         {...scrollProps}
       />
       {footer && (
-        <KeyboardStickyView offset={{ opened: insets.bottom }}>
-          <View
-            testID="screen-footer"
-            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height - insets.bottom)}
-            style={[
-              styles.footer,
-              { backgroundColor: colors.background, paddingBottom: bottomPadding },
-            ]}
-          >
-            {footer}
-          </View>
-        </KeyboardStickyView>
+        <ScreenFooter
+          onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height - insets.bottom)}
+        >
+          {footer}
+        </ScreenFooter>
       )}
     </>
   );
@@ -54,5 +46,4 @@ export function ScrollBody({
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingHorizontal: SCREEN_PADDING, paddingTop: SPACE.xs },
-  footer: { gap: SPACE.sm, paddingHorizontal: SCREEN_PADDING, paddingTop: SPACE.md },
 });
