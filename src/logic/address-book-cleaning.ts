@@ -6,9 +6,14 @@ import type { Address, OccasionKind } from "./records";
 import { cleanText } from "./text";
 import { addressSchema, phoneSchema } from "./text-schemas";
 
-/** A value of an entry that was left out or shortened. With "year_invalid", day and month remain. */
+/** A way in which the import departs from an entry. With "year_invalid", day and month remain. */
 export type ImportProblem =
-  "date_unreadable" | "year_invalid" | "name_shortened" | "phone_invalid" | "address_invalid";
+  | "date_unreadable"
+  | "year_invalid"
+  | "name_shortened"
+  | "phone_invalid"
+  | "address_invalid"
+  | "duplicate_merged";
 
 /** An entry whose values all pass the contact and occasion forms. */
 export interface CleanedEntry extends Omit<AddressBookEntry, "hasUnreadableDate"> {

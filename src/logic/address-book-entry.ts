@@ -1,3 +1,5 @@
+import { PLACEHOLDER_YEAR } from "./birthdays";
+import { formatDate } from "./dates";
 import type { Address } from "./records";
 
 export interface AddressBookDate {
@@ -19,4 +21,9 @@ export interface AddressBookEntry {
   address: Address | null;
   /** Whether the entry holds a date that could not be read. */
   hasUnreadableDate: boolean;
+}
+
+/** Returns YYYY-MM-DD, with `PLACEHOLDER_YEAR` for a missing year. */
+export function convertToCalendarDate({ year, month, day }: AddressBookDate): string {
+  return formatDate({ year: year ?? PLACEHOLDER_YEAR, month, day });
 }

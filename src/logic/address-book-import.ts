@@ -1,5 +1,9 @@
 import { type CleanedEntry, cleanEntries, type ImportProblem } from "./address-book-cleaning";
-import type { AddressBookDate, AddressBookEntry } from "./address-book-entry";
+import {
+  type AddressBookDate,
+  type AddressBookEntry,
+  convertToCalendarDate,
+} from "./address-book-entry";
 import {
   completeDate,
   createContactFinder,
@@ -7,9 +11,7 @@ import {
   mergeDuplicateEntries,
 } from "./address-book-matching";
 import { sortByName } from "./alphabetical";
-import { PLACEHOLDER_YEAR } from "./birthdays";
 import { groupBy } from "./collections";
-import { formatDate } from "./dates";
 import { buildSaveContactEdits, createEmptyContact } from "./edits";
 import { MAX_CONTACT_COUNT } from "./limits";
 import type { OccasionRecords } from "./occasions";
@@ -20,12 +22,18 @@ export interface ImportCandidate extends CleanedEntry {
   status: "new" | "has_new_details" | "imported";
 }
 
+const CANDIDATE_GROUPS = ["with_birthday", "without_birthday", "imported"] as const;
+
+export type CandidateGroup = (typeof CANDIDATE_GROUPS)[number];
+
 export interface ImportSummary {
   addedCount: number;
   /** Existing contacts that gained a value. */
   updatedCount: number;
   /** Selected people who were left out because the account reached `MAX_CONTACT_COUNT`. */
   overLimitCount: number;
+  /** Whether an added or updated contact has a birthday or an anniversary. */
+  hasDates: boolean;
   problems: { problem: ImportProblem; names: string[] }[];
 }
 
@@ -70,9 +78,13 @@ function hasNewDetails(
   return FILLABLE_FIELDS.some((field) => filledContact[field] !== contact[field]);
 }
 
-function getSortGroup({ status, birthday }: ImportCandidate): number {
-  if (status === "imported") return 2;
-  return birthday ? 0 : 1;
+export function getCandidateGroup({ status, birthday }: ImportCandidate): CandidateGroup {
+  if (status === "imported") return "imported";
+  return birthday ? "with_birthday" : "without_birthday";
+}
+
+function getGroupIndex(candidate: ImportCandidate): number {
+  return CANDIDATE_GROUPS.indexOf(getCandidateGroup(candidate));
 }
 
 /**
@@ -96,11 +108,11 @@ export function listImportCandidates(
 
   return sortByName(mergeDuplicateEntries(cleanEntries(entries, today)))
     .map((entry) => ({ ...entry, status: getStatus(entry) }))
-    .sort((first, second) => getSortGroup(first) - getSortGroup(second));
+    .sort((first, second) => getGroupIndex(first) - getGroupIndex(second));
 }
 
 function buildAnniversaryEdit(
-  { year, month, day }: AddressBookDate,
+  date: AddressBookDate,
   fields: Pick<Occasion, "id" | "contact_id" | "lead_days">,
 ): Edit {
   return {
@@ -109,8 +121,8 @@ function buildAnniversaryEdit(
       ...fields,
       kind: "anniversary",
       title: "",
-      date: formatDate({ year: year ?? PLACEHOLDER_YEAR, month, day }),
-      has_year: year !== null,
+      date: convertToCalendarDate(date),
+      has_year: date.year !== null,
       repeats_yearly: true,
     },
   };
@@ -166,13 +178,15 @@ export function planImport(
   });
 
   const changes = [...additions, ...updates];
+  const importedEntries = changes.flatMap(({ entries }) => entries);
   return {
     edits: changes.flatMap(({ contact, entries }) => buildEdits(contact, entries)),
     summary: {
       addedCount: additions.length,
       updatedCount: updates.length,
       overLimitCount: newEntries.length - additions.length,
-      problems: summarizeProblems(changes.flatMap(({ entries }) => entries)),
+      hasDates: importedEntries.some((entry) => entry.birthday || entry.anniversary),
+      problems: summarizeProblems(importedEntries),
     },
   };
 }

@@ -55,7 +55,7 @@ function mergeEntries(first: CleanedEntry, second: CleanedEntry): CleanedEntry {
     anniversary: completeDate(first.anniversary, second.anniversary),
     phones: [...first.phones, ...second.phones],
     address: first.address ?? second.address,
-    problems: [...new Set([...first.problems, ...second.problems])],
+    problems: [...new Set([...first.problems, ...second.problems, "duplicate_merged" as const])],
   };
 }
 

@@ -1,3 +1,91 @@
 import type { Translations } from "../en";
 
-export const addressBook: Translations["addressBook"] = {};
+export const addressBook: Translations["addressBook"] = {
+  title: "Adressbuch",
+  explanation: {
+    title: "Hol deine Lieben dazu",
+    message: "Viele Geburtstage kennt dein Handy schon.",
+    selectionTitle: "Du wählst aus",
+    selectionMessage: "Alle anderen bleiben auf diesem Handy und erreichen uns nie.",
+    uploadTitle: "Was dein Handy verlässt",
+    uploadMessage:
+      "Name, Geburtstag, Jahrestag, Nummer und Adresse der gewählten Personen speichern wir in deinem Konto.",
+    readOnlyTitle: "Wir lesen nur",
+    readOnlyMessage: "Dein Adressbuch bleibt, wie es ist, und niemand wird angeschrieben.",
+    continue: "Weiter",
+  },
+  denied: {
+    title: "Kein Zugriff auf deine Kontakte",
+    message: "Erlaube den Zugriff in den Einstellungen deines Handys und komm dann zurück.",
+  },
+  limited: {
+    title: "Nur einige Kontakte freigegeben",
+    message: "Dearday sieht nur die Personen, die du dafür ausgewählt hast.",
+    action: "Weitere freigeben",
+  },
+  empty: {
+    title: "Niemand zum Übernehmen",
+    message: "Im Adressbuch dieses Handys haben wir niemanden gefunden.",
+  },
+  failed: {
+    title: "Das Adressbuch ließ sich nicht lesen",
+    message: "Es wurde nichts übernommen. Bitte versuche es noch einmal.",
+  },
+  addManually: "Selbst jemanden eintragen",
+  selection: {
+    search: "Namen suchen",
+    groups: {
+      with_birthday: "Mit Geburtstag",
+      without_birthday: "Ohne Geburtstag",
+      imported: "Schon in Dearday",
+    },
+    selectAll: "Alle wählen",
+    deselectAll: "Abwählen",
+    hasNewDetails: "Schon dabei, mit neuen Angaben",
+    noMatchTitle: "Niemand mit diesem Namen",
+    noMatchMessage: "Prüfe die Schreibweise oder suche nach einem Teil des Namens.",
+    continue_zero: "Wähle Personen aus",
+    continue_one: "Weiter mit {{count}} Person",
+    continue_other: "Weiter mit {{count, number}} Personen",
+  },
+  review: {
+    title: "Alles bereit",
+    message: "Nur diese Personen und Angaben speichern wir in deinem Konto.",
+    birthdays_one: "Geburtstag",
+    birthdays_other: "Geburtstage",
+    anniversaries_one: "Jahrestag",
+    anniversaries_other: "Jahrestage",
+    phones_one: "Nummer",
+    phones_other: "Nummern",
+    addresses_one: "Adresse",
+    addresses_other: "Adressen",
+    people: "Deine Auswahl",
+    import_one: "{{count}} Person übernehmen",
+    import_other: "{{count, number}} Personen übernehmen",
+  },
+  overLimit: {
+    title_one: "Für {{count}} Person war kein Platz",
+    title_other: "Für {{count, number}} Personen war kein Platz",
+    message:
+      "In Dearday passen bis zu {{limit, number}} Kontakte. Lösche einige und übernimm dann den Rest.",
+  },
+  summary: {
+    added_zero: "Niemand Neues hinzugefügt",
+    added_one: "{{count}} Person hinzugefügt",
+    added_other: "{{count, number}} Personen hinzugefügt",
+    updated_one: "{{count}} Kontakt ergänzt",
+    updated_other: "{{count, number}} Kontakte ergänzt",
+    remindersPlanned: "Die Erinnerungen sind geplant. Unter „Heute“ siehst du, wer bald dran ist.",
+    addDates: "Trage ein Datum oder einen Rhythmus für Anrufe ein, dann erinnern wir dich.",
+    notes: "Gut zu wissen",
+    moreNames: "{{names}} und {{count, number}} weitere",
+    problems: {
+      date_unreadable: "Unlesbares Datum ausgelassen",
+      year_invalid: "Datum ohne Jahr gespeichert",
+      name_shortened: "Langer Name gekürzt",
+      phone_invalid: "Ungültige Nummer ausgelassen",
+      address_invalid: "Zu lange Adresse ausgelassen",
+      duplicate_merged: "Doppelte Einträge vereint",
+    },
+  },
+};

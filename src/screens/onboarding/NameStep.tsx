@@ -1,16 +1,15 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactNode } from "react";
-import { useController, useForm } from "react-hook-form";
+import { useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet, View } from "react-native";
 import { z } from "zod";
 import { BrandMark } from "@/components/BrandMark";
 import { Button } from "@/components/ui/Button";
+import { FormTextField } from "@/components/ui/FormTextField";
 import { IntroHeading } from "@/components/ui/IntroHeading";
 import { ScrollBody } from "@/components/ui/ScrollBody";
-import { TextField } from "@/components/ui/TextField";
 import { nameSchema } from "@/logic/text-schemas";
-import { translateError } from "@/logic/validation";
 import { SPACE } from "@/theme/metrics";
 import { UserAvatar } from "./UserAvatar";
 
@@ -28,7 +27,7 @@ export function NameStep({ initialName, onSubmit }: NameStepProps): ReactNode {
     resolver: zodResolver(formSchema),
     defaultValues: { name: initialName },
   });
-  const { field, fieldState } = useController({ control, name: "name" });
+  const typedName = useWatch({ control, name: "name" });
   const submitForm = handleSubmit(({ name }) => {
     Keyboard.dismiss();
     onSubmit(name);
@@ -40,21 +39,19 @@ export function NameStep({ initialName, onSubmit }: NameStepProps): ReactNode {
       footer={<Button label={t("onboarding.continue")} onPress={submitForm} />}
     >
       <View style={styles.avatar}>
-        {field.value.trim() === "" ? (
+        {typedName.trim() === "" ? (
           <BrandMark size={AVATAR_SIZE} />
         ) : (
-          <UserAvatar name={field.value} size={AVATAR_SIZE} />
+          <UserAvatar name={typedName} size={AVATAR_SIZE} />
         )}
       </View>
       <IntroHeading align="center" title={t("onboarding.name.title")}>
         {t("onboarding.name.message")}
       </IntroHeading>
-      <TextField
-        ref={field.ref}
+      <FormTextField
+        control={control}
+        name="name"
         label={t("onboarding.name.label")}
-        value={field.value}
-        error={translateError(t, fieldState.error?.message)}
-        onChangeText={field.onChange}
         onSubmitEditing={submitForm}
         autoFocus
         autoComplete="name"
