@@ -7,7 +7,7 @@ import { CardSegment } from "@/components/ui/Card";
 import { SectionHeader } from "@/components/ui/SectionHeader";
 import { useBottomPadding } from "@/hooks/use-bottom-padding";
 import { usePullToRefresh } from "@/hooks/use-pull-to-refresh";
-import { useContact, useRecords } from "@/hooks/use-records";
+import { useContact, useReminderRecords } from "@/hooks/use-records";
 import { useSheet } from "@/hooks/use-sheet";
 import { useToday } from "@/hooks/use-today";
 import { getCallCycleByContactId } from "@/logic/calls";
@@ -26,7 +26,7 @@ interface ContactListProps {
 }
 
 export function ContactList({ ref, query, noMatchView }: ContactListProps): ReactNode {
-  const records = useRecords();
+  const records = useReminderRecords();
   const today = useToday();
   const items = useContactList(query);
   const refreshControl = usePullToRefresh();

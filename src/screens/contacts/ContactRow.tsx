@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import type { TFunction } from "i18next";
 import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet } from "react-native";
@@ -10,6 +9,7 @@ import { ListRow } from "@/components/ui/ListRow";
 import { ThemedText } from "@/components/ui/ThemedText";
 import { useFormats } from "@/hooks/use-formats";
 import { useToday } from "@/hooks/use-today";
+import { formatDayCount } from "@/i18n/day-counts";
 import type { CallStatus } from "@/logic/calls";
 import { getDaysBetween } from "@/logic/dates";
 import type { Occurrence } from "@/logic/occasions";
@@ -28,12 +28,6 @@ interface ContactRowProps extends SearchResult {
   isSwiped: boolean;
   onSwipeChange: (contactId: string, isSwiped: boolean) => void;
   onDelete: (contactId: string) => void;
-}
-
-function formatCountdown(t: TFunction, dayCount: number): string | undefined {
-  if (dayCount > MAX_COUNTDOWN_DAYS) return undefined;
-  if (dayCount === 0) return t("common.today");
-  return dayCount === 1 ? t("common.tomorrow") : t("common.days", { count: dayCount });
 }
 
 export const ContactRow = memo(function ContactRow({
@@ -60,16 +54,19 @@ export const ContactRow = memo(function ContactRow({
     return `${relation} · ${getOccasionTitle(t, nextOccurrence.occasion)} ${unbreakableDate}`;
   }
 
+  function getCountdown(): string | undefined {
+    if (!nextOccurrence || isPaused || matchedNote) return undefined;
+    const dayCount = getDaysBetween(today, nextOccurrence.date);
+    return dayCount <= MAX_COUNTDOWN_DAYS ? formatDayCount(t, dayCount) : undefined;
+  }
+
   function openContact(): void {
     Keyboard.dismiss();
     navigation.navigate("ContactDetail", { contactId: contact.id });
   }
 
   const summary = getSummary();
-  const hasCountdown = nextOccurrence && !isPaused && !matchedNote;
-  const countdown = hasCountdown
-    ? formatCountdown(t, getDaysBetween(today, nextOccurrence.date))
-    : undefined;
+  const countdown = getCountdown();
   const callLabel = callStatus && t(`common.callStatus.${callStatus}`);
   const labelParts = [contact.name, summary, countdown, callLabel, matchedNote?.body];
 
