@@ -1,5 +1,6 @@
 import { replaceEqualDeep } from "@tanstack/react-query";
 import { createStore, type StoreApi } from "zustand/vanilla";
+import type { Change } from "@/logic/records";
 import {
   discardRejectedChange,
   listRejectedChanges,
@@ -34,6 +35,7 @@ interface SyncSummary extends SyncProgress {
 export interface SyncState extends SyncSummary {
   /** Retries storage and syncs. Resolves after one attempt and never rejects: read the state. */
   syncNow(): Promise<void>;
+  listPendingChanges(): Change[];
   discardChange(key: RejectedChange["key"]): void;
 }
 
@@ -51,6 +53,7 @@ export function createSyncStore(
   const store = createStore<SyncState>(() => ({
     ...getSummary(),
     syncNow,
+    listPendingChanges: () => replica.table.listPending().map(({ change }) => change),
     discardChange(key) {
       discardRejectedChange(replica, key);
       void syncNow();

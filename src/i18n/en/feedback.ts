@@ -1,1 +1,30 @@
-export const feedback = {};
+export const feedback = {
+  title: "Send feedback",
+  introduction: "An idea, a wish, something that doesn’t work? Tell the people who make Dearday.",
+  label: "Your message",
+  placeholder: "What’s on your mind?",
+  sender: "We see your e-mail address with your message, so that we can reply.",
+  send: "Send",
+  diagnostics: {
+    title: "Include diagnostics",
+    subtitle: "You see every detail before you send.",
+    fields: {
+      app_version: "App version",
+      platform: "System",
+      os_version: "System version",
+      locale: "Language",
+      timezone: "Time zone",
+      notification_permission: "Notifications",
+      contact_count: "Number of contacts",
+      pending_change_count: "Changes waiting",
+    },
+  },
+  offline: "Your draft stays on this phone. Send it when you’re back online.",
+  failedTitle: "Couldn’t send your message",
+  failedMessage: "Your draft is still here. Please try again in a moment.",
+  rateLimitedTitle: "That’s a lot of feedback for one hour",
+  rateLimitedMessage_one: "Your draft is still here. You can send it in {{count}} minute.",
+  rateLimitedMessage_other: "Your draft is still here. You can send it in {{count}} minutes.",
+  sentTitle: "Thank you",
+  sentMessage: "Your feedback has reached us.",
+};

@@ -1,1 +1,78 @@
-export const settings = {};
+export const settings = {
+  sections: { reminders: "Reminders", app: "App", account: "Account" },
+  version: "Dearday {{version}}",
+  name: {
+    title: "What should we call you?",
+    label: "Your name",
+    add: "Add your name",
+    hint: "Changes your name",
+  },
+  reminderTime: "Reminder time",
+  giftAlert: {
+    title: "Gift alert",
+    message: "How early should we remind you to look for a gift?",
+    scope: "Applies to new occasions. The ones you already have keep their own setting.",
+  },
+  notifications: {
+    title: "Notifications",
+    granted: "On",
+    denied: "Off",
+    undetermined: "Not set up",
+  },
+  language: {
+    title: "Language",
+    message: "For the app, its notifications and your reminder e-mails.",
+    de: "Deutsch",
+    en: "English",
+  },
+  appearance: {
+    title: "Appearance",
+    message: "“System” follows your phone’s light or dark mode.",
+    system: "System",
+    light: "Light",
+    dark: "Dark",
+  },
+  counts: {
+    contacts_one: "{{number}} contact",
+    contacts_other: "{{number}} contacts",
+    occasions_one: "{{number}} occasion",
+    occasions_other: "{{number}} occasions",
+    notes_one: "{{number}} note",
+    notes_other: "{{number}} notes",
+    gifts_one: "{{number}} gift",
+    gifts_other: "{{number}} gifts",
+  },
+  export: {
+    title: "Export my data",
+    message:
+      "Everything in your account, in one JSON file. Anyone who has the file can read it, so keep it somewhere private.",
+    confirm: "Save or share file",
+    offline: "Go online to export your data.",
+    failedTitle: "Couldn’t get your data",
+    failedMessage: "Please try again in a moment.",
+    shareFailed: "Couldn’t share the file. Check your phone’s free space and try again.",
+  },
+  signOut: {
+    action: "Sign out",
+    title: "Sign out on this phone?",
+    message:
+      "Your contacts and notifications are removed from this phone. Everything is back when you sign in again.",
+    emails: "Reminders can still reach you by e-mail. You can change that under Notifications.",
+    unsentTitle_one: "{{count}} change hasn’t reached your account",
+    unsentTitle_other: "{{count}} changes haven’t reached your account",
+    unsentMessage_one: "It’s only on this phone. If you sign out now, it’s lost.",
+    unsentMessage_other: "They’re only on this phone. If you sign out now, they’re lost.",
+    stay: "Stay signed in",
+    force: "Sign out anyway",
+  },
+  deleteAccount: {
+    action: "Delete account",
+    title: "Delete your account?",
+    message:
+      "Your contacts, occasions, notes, gifts and reminders are deleted from our server and your phones. This can’t be undone.",
+    label: "Type {{word}} to confirm",
+    mismatch: "Type {{word}} in capital letters.",
+    offline: "Go online to delete your account.",
+    failed: "We couldn’t confirm the deletion. Please try again.",
+  },
+};

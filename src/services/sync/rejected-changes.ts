@@ -1,6 +1,6 @@
 import type { Change } from "@/logic/records";
 import type { ErrorCode } from "../api/api-error";
-import { getRecordKey } from "./local-record";
+import { getRecordKey, type LocalRecord } from "./local-record";
 import { deleteChildren, type ReadonlyRecordTable } from "./record-table";
 import type { Replica } from "./replica";
 
@@ -8,18 +8,29 @@ import type { Replica } from "./replica";
 export interface RejectedChange {
   key: string;
   change: Change;
+  hasServerVersion: boolean;
   code: ErrorCode;
   field?: string;
   /** Set with `limit_exceeded`. */
   limit?: number;
 }
 
+function hasServerVersion({ change, serverUpdatedAt }: LocalRecord): boolean {
+  // The server always has a settings record.
+  return serverUpdatedAt !== null || change.type === "settings";
+}
+
 export function listRejectedChanges(table: ReadonlyRecordTable): RejectedChange[] {
-  return table
-    .listPending()
-    .flatMap(({ change, rejection }) =>
-      rejection ? { key: getRecordKey(change), change, ...rejection } : [],
-    );
+  return table.listPending().flatMap((local) => {
+    const { change, rejection } = local;
+    if (!rejection) return [];
+    return {
+      key: getRecordKey(change),
+      change,
+      hasServerVersion: hasServerVersion(local),
+      ...rejection,
+    };
+  });
 }
 
 /** Removes a record that the server never stored. Otherwise the next pull restores its version. */
@@ -28,8 +39,7 @@ export function discardRejectedChange(replica: Replica, key: string): void {
   if (!local?.rejection) return;
   const { change, serverUpdatedAt } = local;
 
-  // The server always has a settings record.
-  if (serverUpdatedAt === null && change.type !== "settings") {
+  if (!hasServerVersion(local)) {
     replica.updateRecords((table) => {
       deleteChildren(table, new Set([key]));
       table.delete(key);

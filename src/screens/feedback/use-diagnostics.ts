@@ -1,0 +1,24 @@
+import { useNotificationPermission } from "@/hooks/use-notification-permission";
+import { useRecords } from "@/hooks/use-records";
+import { useServices } from "@/hooks/use-services";
+import { useSyncStatus } from "@/hooks/use-sync-status";
+import type { Schemas } from "@/services/api/api";
+
+export type Diagnostics = Schemas["Diagnostics"];
+
+export function useDiagnostics(): Diagnostics {
+  const { device } = useServices();
+  const { settings, contacts } = useRecords();
+  const { pendingCount } = useSyncStatus();
+  const { permission = "undetermined" } = useNotificationPermission();
+  return {
+    app_version: device.appVersion,
+    platform: device.platform,
+    os_version: device.osVersion,
+    locale: settings.locale,
+    timezone: settings.timezone,
+    notification_permission: permission,
+    contact_count: contacts.length,
+    pending_change_count: pendingCount,
+  };
+}

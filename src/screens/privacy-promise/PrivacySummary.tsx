@@ -1,0 +1,48 @@
+import { LinearGradient } from "expo-linear-gradient";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Icon } from "@/components/ui/Icon";
+import { ThemedText } from "@/components/ui/ThemedText";
+import { COUNTDOWN_GRADIENT } from "@/theme/colors";
+import { RADIUS, SPACE } from "@/theme/metrics";
+
+export function PrivacySummary(): ReactNode {
+  const { t } = useTranslation();
+  const statements = Object.values(t("privacy.summary", { returnObjects: true }));
+  return (
+    <LinearGradient
+      colors={COUNTDOWN_GRADIENT}
+      start={{ x: 0, y: 0 }}
+      end={{ x: 1, y: 1 }}
+      style={styles.card}
+    >
+      <Icon name="shield-checkmark" color="white" size={SPACE.xxl} />
+      <ThemedText variant="largeTitle" color="white" role="heading">
+        {t("privacy.headline")}
+      </ThemedText>
+      {statements.map((statement) => (
+        <View key={statement} style={styles.statement}>
+          <View style={styles.icon}>
+            <Icon name="checkmark-circle" color="white" />
+          </View>
+          <ThemedText color="white" style={styles.text}>
+            {statement}
+          </ThemedText>
+        </View>
+      ))}
+    </LinearGradient>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    gap: SPACE.md,
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.xl,
+    borderRadius: RADIUS.card,
+  },
+  statement: { flexDirection: "row", gap: SPACE.md },
+  icon: { paddingTop: 2 },
+  text: { flex: 1 },
+});
