@@ -5,6 +5,7 @@ import (
 	"errors"
 	"fmt"
 	"slices"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
@@ -44,7 +45,7 @@ func (s *Service) PushChanges(ctx context.Context, session auth.Session, request
 		changes[index] = parseChange(uploaded, now)
 	}
 
-	response := api.PushResponse{ServerTime: now.UTC()}
+	response := api.PushResponse{ServerTime: now.UTC().Truncate(time.Millisecond)}
 	err := s.runWithUserLock(ctx, session.UserID, func(queries *db.Queries, revision int64) error {
 		applied, err := applyChanges(ctx, queries, session.UserID, revision, changes)
 		if err != nil {

@@ -11,6 +11,9 @@ import (
 	"dearday/server/internal/apierror"
 )
 
+// statusClientDisconnected follows nginx. It keeps abandoned requests apart from server errors in the log.
+const statusClientDisconnected = 499
+
 func getStatus(code api.ErrorCode) int {
 	switch code {
 	case api.ErrorCodeMalformedRequest, api.ErrorCodeInvalidField:
@@ -38,11 +41,13 @@ func getStatus(code api.ErrorCode) int {
 
 // writeError sends an apierror.Error as it is. It logs any other error and sends internal_error.
 func (s *Server) writeError(w http.ResponseWriter, r *http.Request, err error) {
+	if errors.Is(r.Context().Err(), context.Canceled) {
+		w.WriteHeader(statusClientDisconnected)
+		return
+	}
 	apiError, isAPIError := errors.AsType[*apierror.Error](err)
 	if !isAPIError {
-		if isDisconnected := errors.Is(r.Context().Err(), context.Canceled); !isDisconnected {
-			s.Logger.ErrorContext(r.Context(), "request failed", "route", r.Pattern, "error", err)
-		}
+		s.Logger.ErrorContext(r.Context(), "request failed", "route", r.Pattern, "error", err)
 		apiError = apierror.New(api.ErrorCodeInternalError, "the server could not complete the request")
 	}
 	if apiError.RetryAfterSeconds != nil {

@@ -5,6 +5,7 @@ import (
 	"errors"
 	"io"
 	"log/slog"
+	"net"
 	"net/url"
 	"strconv"
 	"strings"
@@ -28,7 +29,7 @@ func NewLogger(output io.Writer, level slog.Level) *slog.Logger {
 	}))
 }
 
-// redactError returns the text of err without the parts that can quote a column value or a query string.
+// redactError returns the text of err without the parts that can quote a column value, a query string or a client IP address.
 func redactError(err error) string {
 	text := err.Error()
 	if databaseError, found := errors.AsType[*pgconn.PgError](err); found {
@@ -37,6 +38,10 @@ func redactError(err error) string {
 	}
 	if urlError, found := errors.AsType[*url.Error](err); found {
 		text = strings.ReplaceAll(text, strconv.Quote(urlError.URL), "URL")
+	}
+	// A failed dial names the database or the mail server; a failed read or write can name a client.
+	if networkError, found := errors.AsType[*net.OpError](err); found && networkError.Op != "dial" {
+		text = strings.ReplaceAll(text, networkError.Error(), networkError.Err.Error())
 	}
 	if prefix, _, found := strings.Cut(text, encodeErrorPrefix); found {
 		return prefix + encodeErrorPrefix
