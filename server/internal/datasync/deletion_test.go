@@ -83,6 +83,20 @@ func TestSupersededChildGetsTheContactTombstoneOfTheSameRequest(t *testing.T) {
 	assertSupersededBy(t, tombstone, response.Results[0])
 }
 
+func TestNoteDeletedWithItsContactSupersedesNoLaterChangeOfTheRequest(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	note := editNote(apitest.BuildNote(f.contact.ID), "Edited", time.Minute)
+	f.client.Save(note)
+
+	response := f.client.Push(
+		apitest.BuildTombstone(api.DeletableRecordTypeContact, f.contact.ID),
+		apitest.BuildTombstone(api.DeletableRecordTypeNote, note.ID),
+	)
+
+	assert.Equal(t, []api.ChangeStatus{api.ChangeStatusApplied, api.ChangeStatusApplied}, getStatuses(response))
+}
+
 func TestTombstoneWithAnUpperCaseIDIsStoredInLowerCase(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)

@@ -56,7 +56,7 @@ func (r *resolver) resolveChange(change change) outcome {
 }
 
 func (r *resolver) isSuperseded(change change) bool {
-	stored, found := r.versions[change.key]
+	stored, found := r.versions.findVersion(change.key)
 	if !found {
 		return false
 	}

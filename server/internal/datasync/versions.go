@@ -20,8 +20,14 @@ type version struct {
 
 type versionMap map[recordKey]version
 
-func (v versionMap) hasRecord(key recordKey) bool {
+// findVersion reports a child as missing once an earlier change has deleted its contact.
+func (v versionMap) findVersion(key recordKey) (version, bool) {
 	stored, found := v[key]
+	return stored, found && !v.isContactDeleted(stored.contactID)
+}
+
+func (v versionMap) hasRecord(key recordKey) bool {
+	stored, found := v.findVersion(key)
 	return found && !stored.isDeleted
 }
 

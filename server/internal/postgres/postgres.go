@@ -17,7 +17,6 @@ import (
 	migratepgx "github.com/golang-migrate/migrate/v4/database/pgx/v5"
 	"github.com/golang-migrate/migrate/v4/source/iofs"
 	"github.com/jackc/pgx/v5"
-	"github.com/jackc/pgx/v5/pgtype"
 	"github.com/jackc/pgx/v5/pgxpool"
 	"github.com/jackc/pgx/v5/stdlib"
 
@@ -60,15 +59,8 @@ func NewPool(ctx context.Context, databaseURL string) (*pgxpool.Pool, error) {
 		poolConfig.MaxConns = defaultPoolSize
 	}
 	poolConfig.ConnConfig.ConnectTimeout = cmp.Or(poolConfig.ConnConfig.ConnectTimeout, defaultConnectTimeout)
-	poolConfig.AfterConnect = scanTimestampsAsUTC
+	poolConfig.AfterConnect = registerCodecs
 	return pgxpool.NewWithConfig(ctx, poolConfig)
-}
-
-// scanTimestampsAsUTC keeps responses independent of the host's time zone.
-func scanTimestampsAsUTC(_ context.Context, connection *pgx.Conn) error {
-	codec := &pgtype.TimestamptzCodec{ScanLocation: time.UTC}
-	connection.TypeMap().RegisterType(&pgtype.Type{Name: "timestamptz", OID: pgtype.TimestamptzOID, Codec: codec})
-	return nil
 }
 
 func applyMigrations(pool *pgxpool.Pool) (err error) {
