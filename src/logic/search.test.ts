@@ -2,7 +2,7 @@ import { SEEDED } from "@dev/arbitraries";
 import { buildContact, buildNote } from "@dev/builders";
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
-import { buildSearchIndex, searchContacts } from "./search";
+import { buildSearchIndex, getNoteExcerpt, searchContacts } from "./search";
 import { cleanText } from "./text";
 
 function findsName(query, name) {
@@ -59,5 +59,29 @@ describe("notes", () => {
     expect(searchContacts(index, "anna yoga mat")).toEqual([
       { contact: anna, matchedNote: matNote },
     ]);
+  });
+});
+
+describe("getNoteExcerpt", () => {
+  it("splits the note around the matching word", () => {
+    expect(getNoteExcerpt("Mag\ngrünen Tee", "Anna", "gruen")).toEqual({
+      prefix: "Mag ",
+      match: "grünen",
+      suffix: " Tee",
+    });
+  });
+
+  it("starts shortly before a late match", () => {
+    const { prefix } = getNoteExcerpt(
+      "She said that she would love a good head torch",
+      "Anna",
+      "torch",
+    );
+
+    expect(prefix).toBe("… love a good head ");
+  });
+
+  it("skips the words of the query that match the name", () => {
+    expect(getNoteExcerpt("Anna wants a torch", "Anna Berger", "anna torch").match).toBe("torch");
   });
 });
