@@ -20,6 +20,12 @@ export async function pressButton(name: string | RegExp) {
   await userEvent.press(await scope.findByRole("button", { name }));
 }
 
+/** Replaces the text of an input in the topmost sheet, or on the screen when no sheet is open. */
+export async function enterText(label: string, text: string) {
+  const scope = queryTopOverlay() ? withinSheet() : screen;
+  await userEvent.paste(await scope.findByLabelText(label), text);
+}
+
 export async function openDrawerEntry(name: string) {
   await pressButton(/^(Open menu|Menü öffnen)$/);
   await userEvent.press(await screen.findByRole("tab", { name: new RegExp(`^${name}`) }));
