@@ -1,3 +1,70 @@
 import type { Translations } from "../en";
 
-export const giftIdeas: Translations["giftIdeas"] = {};
+export const giftIdeas: Translations["giftIdeas"] = {
+  reshuffle: "Neu mischen",
+  moreLikeThis: "Mehr davon",
+  similarTo: "Ähnlich wie „{{title}}“",
+  actionsFor: "Optionen für {{title}}",
+  viewDetails: "Details ansehen",
+  purchaseStatus: { ordered: "Bestellt", given: "Verschenkt" },
+  bookmark: {
+    add: "Als Idee merken",
+    remove: "Nicht mehr merken",
+    label: "{{title}} als Idee merken",
+    saved: "Für {{name}} gemerkt",
+    removed: "Idee entfernt",
+  },
+  recipient: {
+    title: "Für wen suchst du?",
+    hint: "Wähle jemanden für passende Ideen",
+    name: "Für {{name}}",
+    nameAndAge: "Für {{name}}, {{age}}",
+    changeHint: "Wählt eine andere Person",
+    search: "Kontakte durchsuchen",
+    nobody: "Für niemand Bestimmten",
+    noMatch: "Niemand passt zu „{{query}}“.",
+  },
+  notes: { title: "Notizen zu {{name}}" },
+  filters: {
+    title: "Filter",
+    budget: "Budget",
+    min: "Mindestpreis in €",
+    max: "Höchstpreis in €",
+    age: "Alter",
+    anyAge: "Jedes Alter",
+    ageValue: "Alter {{age}}",
+    category: "Kategorie",
+    preferredCategory: "Bevorzugte Kategorie",
+    noCategory: "Egal",
+    onlyCategory: "Nur diese Kategorie",
+    onlyCategoryHint: "Sonst steht sie nur etwas weiter oben.",
+    onlyCategoryValue: "Nur {{category}}",
+    reset: "Filter zurücksetzen",
+    apply: "Geschenke zeigen",
+  },
+  budget: {
+    unlimited: "Jeder Preis",
+    upTo: "Bis {{max}} €",
+    from: "Ab {{min}} €",
+    range: "{{min}}–{{max}} €",
+  },
+  empty: {
+    title: "Nichts gefunden – erweitere deine Preisspanne",
+    message: "Auch ein anderes Alter oder eine andere Kategorie kann helfen.",
+    anyPrice: "Jeden Preis zeigen",
+  },
+  exhausted: {
+    title: "Du hast alle Treffer gesehen",
+    message: "Schau sie dir noch einmal an oder probiere andere Filter.",
+    restart: "Von vorn beginnen",
+  },
+  changeFilters: "Filter ändern",
+  offline: {
+    title: "Geh online, um Geschenke zu sehen",
+    message: "Deine Kontakte, Notizen und gemerkten Ideen sind weiter da.",
+  },
+  failed: {
+    title: "Geschenke konnten nicht geladen werden",
+    message: "Bei uns ist etwas schiefgegangen. Versuche es gleich noch einmal.",
+  },
+};

@@ -1,11 +1,9 @@
 import type { ReactNode } from "react";
-import { Screen } from "@/components/ui/Screen";
-import { ScreenHeader } from "@/components/ui/ScreenHeader";
+import type { StackScreenProps } from "@/navigation/routes";
+import { GiftIdeas } from "./GiftIdeas";
 
-export function ContactGiftIdeasScreen(): ReactNode {
-  return (
-    <Screen>
-      <ScreenHeader button="back" title="ContactGiftIdeas" />
-    </Screen>
-  );
+export function ContactGiftIdeasScreen({ route: { params } }: StackScreenProps<"ContactGiftIdeas">): ReactNode {
+  // Navigating to this route while it is open, as a notification can, only changes its parameters.
+  const key = `${params.contactId}:${params.occasionId}`;
+  return <GiftIdeas key={key} headerButton="back" initialRecipientIds={params} />;
 }

@@ -1,11 +1,6 @@
 import type { ReactNode } from "react";
-import { Screen } from "@/components/ui/Screen";
-import { ScreenHeader } from "@/components/ui/ScreenHeader";
+import { GiftIdeas } from "./GiftIdeas";
 
 export function GiftIdeasScreen(): ReactNode {
-  return (
-    <Screen>
-      <ScreenHeader button="menu" title="Gift ideas" />
-    </Screen>
-  );
+  return <GiftIdeas headerButton="menu" initialRecipientIds={{}} />;
 }

@@ -1,0 +1,36 @@
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { RecipientSheet } from "@/components/gifts/RecipientSheet";
+import { Screen } from "@/components/ui/Screen";
+import { type RecipientIds, useRecipient } from "@/hooks/use-recipient";
+import { useSheet } from "@/hooks/use-sheet";
+import { GiftSearchView } from "./GiftSearchView";
+import { RecipientCard } from "./RecipientCard";
+
+interface GiftIdeasProps {
+  headerButton: "menu" | "back";
+  initialRecipientIds: RecipientIds;
+}
+
+export function GiftIdeas({ headerButton, initialRecipientIds }: GiftIdeasProps): ReactNode {
+  const { t } = useTranslation();
+  const [recipientIds, setRecipientIds] = useState(initialRecipientIds);
+  const recipient = useRecipient(recipientIds);
+  const recipientSheet = useSheet();
+  // A change of any prefilled value starts a new search.
+  const searchKey = JSON.stringify([recipient?.contact.id, recipient?.age, recipient?.contact.interests]);
+  return (
+    <Screen>
+      <GiftSearchView key={searchKey} headerButton={headerButton} title={t("common.screens.giftIdeas")} recipient={recipient}>
+        <RecipientCard recipient={recipient} onPress={() => recipientSheet.openSheet()} />
+      </GiftSearchView>
+      <RecipientSheet
+        isOpen={recipientSheet.isOpen}
+        onClose={recipientSheet.closeSheet}
+        selectedContactId={recipient?.contact.id}
+        onSelect={({ id }) => id !== recipientIds.contactId && setRecipientIds({ contactId: id })}
+        onClear={() => setRecipientIds({})}
+      />
+    </Screen>
+  );
+}

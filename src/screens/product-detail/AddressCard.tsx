@@ -1,0 +1,26 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Card } from "@/components/ui/Card";
+import { ListRow } from "@/components/ui/ListRow";
+import { useSheet } from "@/hooks/use-sheet";
+import { getAddressLines } from "@/logic/addresses";
+import type { Contact } from "@/logic/records";
+import { ContactAddressSheet } from "./ContactAddressSheet";
+
+export function AddressCard({ contact }: { contact: Contact }): ReactNode {
+  const { t } = useTranslation();
+  const sheet = useSheet();
+  const { address } = contact;
+  return (
+    <Card>
+      <ListRow
+        icon="home-outline"
+        title={address ? getAddressLines(address).join(", ") : t("product.address.add")}
+        titleVariant="smallStrong"
+        subtitle={t(address ? "product.address.copyHint" : "product.address.addHint")}
+        onPress={() => sheet.openSheet()}
+      />
+      <ContactAddressSheet key={sheet.key} isOpen={sheet.isOpen} onClose={sheet.closeSheet} contact={contact} />
+    </Card>
+  );
+}

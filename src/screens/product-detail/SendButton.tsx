@@ -1,0 +1,69 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Banner } from "@/components/ui/Banner";
+import { BottomSheet } from "@/components/ui/BottomSheet";
+import { Button } from "@/components/ui/Button";
+import { useCheckout } from "@/hooks/use-checkout";
+import { useIsOnline } from "@/hooks/use-is-online";
+import { useSheet } from "@/hooks/use-sheet";
+import type { Recipient } from "@/logic/gifts";
+import { getShortName } from "@/logic/names";
+import type { Product } from "@/logic/records";
+import { ContactAddressSheet } from "./ContactAddressSheet";
+
+interface SendButtonProps {
+  product: Product;
+  recipient: Recipient;
+}
+
+/** Opens the checkout. When the recipient has no address, it first offers to add one. */
+export function SendButton({ product, recipient }: SendButtonProps): ReactNode {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const { isOpening, hasFailed, startCheckout } = useCheckout(product);
+  const missingAddressSheet = useSheet();
+  const addressSheet = useSheet();
+  const name = getShortName(recipient.contact.name);
+
+  function sendGift(): void {
+    if (recipient.contact.address) startCheckout(recipient);
+    else missingAddressSheet.openSheet();
+  }
+
+  function addAddress(): void {
+    missingAddressSheet.closeSheet();
+    addressSheet.openSheet();
+  }
+
+  function skipAddress(): void {
+    missingAddressSheet.closeSheet();
+    startCheckout(recipient);
+  }
+
+  return (
+    <>
+      {!isOnline && <Banner severity="warning" icon="cloud-offline-outline" title={t("giftIdeas.offline.title")} />}
+      {isOnline && hasFailed && <Banner severity="error" icon="storefront-outline" title={t("product.shopUnavailable")} />}
+      <Button icon="paper-plane-outline" label={t("product.send", { name })} isLoading={isOpening} disabled={!isOnline} onPress={sendGift} />
+      <BottomSheet
+        isOpen={missingAddressSheet.isOpen}
+        onClose={missingAddressSheet.closeSheet}
+        title={t("product.address.missingTitle", { name })}
+        message={t("product.address.missingMessage")}
+        footer={
+          <>
+            <Button label={t("product.address.add")} onPress={addAddress} />
+            <Button label={t("product.address.skip")} variant="secondary" onPress={skipAddress} />
+          </>
+        }
+      />
+      <ContactAddressSheet
+        key={addressSheet.key}
+        isOpen={addressSheet.isOpen}
+        onClose={addressSheet.closeSheet}
+        contact={recipient.contact}
+        onSaved={(contact) => startCheckout({ ...recipient, contact })}
+      />
+    </>
+  );
+}
