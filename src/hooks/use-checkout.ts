@@ -44,7 +44,10 @@ export function useCheckout(product: Product): CheckoutControls {
     const deliveryText = getDeliveryText(recipient.contact);
     if (deliveryText !== null) await clipboard.copyText(deliveryText);
 
-    const checkout = createPendingCheckout(product, recipient, { giftId: generateId(), now: clock.getTime() });
+    const checkout = createPendingCheckout(product, recipient, {
+      giftId: generateId(),
+      now: clock.getTime(),
+    });
     localValues.setValue(PENDING_CHECKOUT, checkout);
     // The operating system can kill the app while the browser is open.
     await flushStorage();
@@ -72,7 +75,10 @@ export function useCheckout(product: Product): CheckoutControls {
 }
 
 /** The checkout that awaits the user's answer. It is null while the browser is open. */
-export function usePendingCheckout(): [PendingCheckout | null, (checkout: PendingCheckout | null) => void] {
+export function usePendingCheckout(): [
+  PendingCheckout | null,
+  (checkout: PendingCheckout | null) => void,
+] {
   const [checkout, setCheckout] = useLocalValue(PENDING_CHECKOUT);
   const isBrowserOpen = useIsMutating({ mutationKey: MUTATION_KEY }) > 0;
   return [isBrowserOpen ? null : checkout, setCheckout];

@@ -1,15 +1,15 @@
 import { z } from "zod";
+import { getAddressLines } from "./addresses";
 import { MS_PER_DAY } from "./dates";
 import {
   createEmptyGift,
   findProductGift,
   getGiftOccasion,
   getProductFields,
-  listContactGifts,
   type ProductSummary,
   type Recipient,
 } from "./gifts";
-import type { Draft, Gift } from "./records";
+import type { Contact, Draft, Gift } from "./records";
 
 const CHECKOUT_LIFETIME_MS = MS_PER_DAY;
 
@@ -34,13 +34,14 @@ export const pendingCheckoutSchema = z.object({
 /** A checkout that was opened and that the user has not yet confirmed or declined. */
 export type PendingCheckout = z.infer<typeof pendingCheckoutSchema>;
 
+/** A bookmarked idea of `product` becomes the order. `giftId` is used when there is none. */
 export function createPendingCheckout(
   { id, title, partner, price_cents }: ProductSummary,
-  { contact, occurrence }: Recipient,
+  { contact, occurrence, gifts }: Recipient,
   { giftId, now }: { giftId: string; now: number },
 ): PendingCheckout {
   return {
-    giftId,
+    giftId: findProductGift(gifts, id, "idea")?.id ?? giftId,
     contactId: contact.id,
     occasion: getGiftOccasion(occurrence),
     product: { id, title, partner, price_cents },
@@ -48,14 +49,18 @@ export function createPendingCheckout(
   };
 }
 
+/** The text to paste into the shop's address field, or null when `contact` has no address. */
+export function getDeliveryText({ name, address }: Contact): string | null {
+  return address && [name, ...getAddressLines(address)].join("\n");
+}
+
 export function isCheckoutExpired({ startedAt }: PendingCheckout, now: number): boolean {
   return now - startedAt >= CHECKOUT_LIFETIME_MS;
 }
 
-/** The contact's bookmarked idea of the same product becomes the order. */
 export function buildOrderedGift(checkout: PendingCheckout, gifts: readonly Gift[]): Draft<Gift> {
   const { giftId, contactId, occasion, product, startedAt } = checkout;
-  const idea = findProductGift(listContactGifts(gifts, contactId), product.id, "idea");
+  const idea = gifts.find(({ id }) => id === giftId);
   return {
     ...(idea ?? createEmptyGift(contactId, giftId, startedAt)),
     ...getProductFields(product),

@@ -10,6 +10,7 @@ import { ContactDetailScreen } from "@/screens/contact-detail/ContactDetailScree
 import { ContactEditScreen } from "@/screens/contact-edit/ContactEditScreen";
 import { FeedbackScreen } from "@/screens/feedback/FeedbackScreen";
 import { ContactGiftIdeasScreen } from "@/screens/gift-ideas/ContactGiftIdeasScreen";
+import { SimilarGiftIdeasScreen } from "@/screens/gift-ideas/SimilarGiftIdeasScreen";
 import { NotificationSettingsScreen } from "@/screens/notification-settings/NotificationSettingsScreen";
 import { PrivacyPromiseScreen } from "@/screens/privacy-promise/PrivacyPromiseScreen";
 import { ProductDetailScreen } from "@/screens/product-detail/ProductDetailScreen";
@@ -46,6 +47,7 @@ export function AppNavigator(): ReactNode {
             <Stack.Screen name="ContactEdit" component={ContactEditScreen} />
             <Stack.Screen name="AddressBookImport" component={AddressBookImportScreen} />
             <Stack.Screen name="ContactGiftIdeas" component={ContactGiftIdeasScreen} />
+            <Stack.Screen name="SimilarGiftIdeas" component={SimilarGiftIdeasScreen} />
             <Stack.Screen name="ProductDetail" component={ProductDetailScreen} />
             <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
             <Stack.Screen name="Feedback" component={FeedbackScreen} />

@@ -1,5 +1,8 @@
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+import type { RecipientIds } from "@/hooks/use-recipient";
+import type { GiftSearch } from "@/logic/gift-search";
+import type { Product } from "@/logic/records";
 
 export type DrawerRoutes = {
   Today: undefined;
@@ -19,7 +22,10 @@ export type StackRoutes = {
   AddressBookImport: undefined;
   /** Gift ideas for one contact. It is pushed, so that Back returns to the previous screen. */
   ContactGiftIdeas: { contactId: string; occasionId?: string };
-  ProductDetail: { productId: string; contactId?: string; occasionId?: string };
+  /** "More like this": continues `search` with the interests and category of `product`. */
+  SimilarGiftIdeas: RecipientIds & { product: Product; search: GiftSearch };
+  /** `search` is the one that suggested the product. */
+  ProductDetail: RecipientIds & { productId: string; search?: GiftSearch };
   NotificationSettings: undefined;
   PrivacyPromise: undefined;
   Feedback: undefined;

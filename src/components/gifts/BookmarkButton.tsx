@@ -7,7 +7,11 @@ interface BookmarkButtonProps extends Omit<ComponentProps<typeof IconButton>, "i
   isBookmarked: boolean;
 }
 
-export function BookmarkButton({ productTitle, isBookmarked, ...buttonProps }: BookmarkButtonProps): ReactNode {
+export function BookmarkButton({
+  productTitle,
+  isBookmarked,
+  ...buttonProps
+}: BookmarkButtonProps): ReactNode {
   const { t } = useTranslation();
   return (
     <IconButton

@@ -9,8 +9,8 @@ import { Card } from "@/components/ui/Card";
 import { Chip } from "@/components/ui/Chip";
 import { EditorSheet } from "@/components/ui/EditorSheet";
 import { Field } from "@/components/ui/Field";
+import { FormTextField } from "@/components/ui/FormTextField";
 import { ListRow } from "@/components/ui/ListRow";
-import { TextField } from "@/components/ui/TextField";
 import { WrappingRow } from "@/components/ui/WrappingRow";
 import { useFormats } from "@/hooks/use-formats";
 import { useRecords } from "@/hooks/use-records";
@@ -18,7 +18,6 @@ import { useSaveEdits } from "@/hooks/use-save-edits";
 import { buildDeleteEdits } from "@/logic/edits";
 import { applyGiftForm, giftFormSchema } from "@/logic/gift-form";
 import { type Contact, type Draft, GIFT_STATUSES, type Gift } from "@/logic/records";
-import { translateError } from "@/logic/validation";
 import { GiftOccasionField } from "./GiftOccasionField";
 import { ProductImage } from "./ProductImage";
 
@@ -34,7 +33,7 @@ export function GiftSheet({ contact, gift, isOpen, onClose }: GiftSheetProps): R
   const navigation = useNavigation();
   const saveEdits = useSaveEdits();
   const storedGift = useRecords().gifts.find(({ id }) => id === gift.id);
-  const { control, handleSubmit, formState } = useForm({
+  const { control, handleSubmit, formState, setFocus } = useForm({
     resolver: zodResolver(giftFormSchema),
     defaultValues: {
       title: gift.title,
@@ -67,35 +66,21 @@ export function GiftSheet({ contact, gift, isOpen, onClose }: GiftSheetProps): R
     >
       {productId === null ? (
         <>
-          <Controller
+          <FormTextField
             control={control}
             name="title"
-            render={({ field, fieldState }) => (
-              <TextField
-                ref={field.ref}
-                label={t("giftHistory.fields.title")}
-                placeholder={t("giftHistory.titlePlaceholder")}
-                enterKeyHint="done"
-                value={field.value}
-                onChangeText={field.onChange}
-                error={translateError(t, fieldState.error?.message)}
-              />
-            )}
+            label={t("giftHistory.fields.title")}
+            placeholder={t("giftHistory.titlePlaceholder")}
+            enterKeyHint="next"
+            submitBehavior="submit"
+            onSubmitEditing={() => setFocus("price_cents")}
           />
-          <Controller
+          <FormTextField
             control={control}
             name="price_cents"
-            render={({ field, fieldState }) => (
-              <TextField
-                ref={field.ref}
-                label={t("giftHistory.fields.price")}
-                inputMode="decimal"
-                enterKeyHint="done"
-                value={field.value}
-                onChangeText={field.onChange}
-                error={translateError(t, fieldState.error?.message)}
-              />
-            )}
+            label={t("giftHistory.fields.price")}
+            inputMode="decimal"
+            enterKeyHint="done"
           />
         </>
       ) : (

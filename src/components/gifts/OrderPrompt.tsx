@@ -35,7 +35,8 @@ export function OrderPrompt(): ReactNode {
   // A failure needs no handling: the gift is also in the sync queue.
   const { mutate: uploadGift } = useMutation({ mutationFn: api.saveGift });
 
-  const isOpen = checkout !== null && contact !== undefined && !isCheckoutExpired(checkout, clock.getTime());
+  const isOpen =
+    checkout !== null && contact !== undefined && !isCheckoutExpired(checkout, clock.getTime());
   const name = getShortName(contact?.name ?? "");
   const isOccasionUpcoming = (checkout?.occasion.occurrence_date ?? "") >= today;
 
@@ -71,8 +72,16 @@ export function OrderPrompt(): ReactNode {
         isOpen && (
           <>
             <Button label={t("product.order.confirm")} onPress={() => recordOrder(checkout)} />
-            <Button label={t("product.order.decline")} variant="secondary" onPress={discardCheckout} />
-            <LinkButton label={t("product.order.loadFailed")} onPress={reportLoadFailure} style={styles.link} />
+            <Button
+              label={t("product.order.decline")}
+              variant="secondary"
+              onPress={discardCheckout}
+            />
+            <LinkButton
+              label={t("product.order.loadFailed")}
+              onPress={reportLoadFailure}
+              style={styles.link}
+            />
           </>
         )
       }
@@ -80,7 +89,13 @@ export function OrderPrompt(): ReactNode {
       {isOpen && (
         <>
           <ListRow
-            leading={<ProductImage productId={checkout.product.id} variant="thumbnail" style={styles.image} />}
+            leading={
+              <ProductImage
+                productId={checkout.product.id}
+                variant="thumbnail"
+                style={styles.image}
+              />
+            }
             title={checkout.product.title}
             titleVariant="bodyStrong"
             maxTitleLines={2}

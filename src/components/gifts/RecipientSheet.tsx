@@ -27,7 +27,12 @@ export interface RecipientSheetProps extends SheetVisibility {
   onClear?: () => void;
 }
 
-function RecipientList({ selectedContactId, onSelect, onClear, onClose }: RecipientSheetProps): ReactNode {
+function RecipientList({
+  selectedContactId,
+  onSelect,
+  onClear,
+  onClose,
+}: RecipientSheetProps): ReactNode {
   const { t } = useTranslation();
   const { formatShortDayMonth } = useFormats();
   const records = useRecords();
@@ -123,8 +128,18 @@ export function RecipientSheet(props: RecipientSheetProps): ReactNode {
     );
   }
   return (
-    <BottomSheet isOpen={isOpen} onClose={onClose} title={t("giftIdeas.recipient.title")} hasOwnList>
+    <BottomSheet
+      isOpen={isOpen}
+      onClose={onClose}
+      title={t("giftIdeas.recipient.title")}
+      hasOwnList
+    >
       <RecipientList {...props} />
     </BottomSheet>
   );
 }
+
+const styles = StyleSheet.create({
+  clearCard: { marginBottom: SPACE.md },
+  noMatch: { marginTop: SPACE.xl },
+});

@@ -38,7 +38,9 @@ export function useBookmarks(recipient: Recipient | null): Bookmarks {
     toggleBookmark(product) {
       const idea = findProductGift(gifts, product.id, "idea");
       if (idea) {
-        saveEdits(buildDeleteEdits("gift", idea.id), { undoMessage: t("giftIdeas.bookmark.removed") });
+        saveEdits(buildDeleteEdits("gift", idea.id), {
+          undoMessage: t("giftIdeas.bookmark.removed"),
+        });
       } else if (recipient) {
         addBookmark(product, recipient);
       } else {

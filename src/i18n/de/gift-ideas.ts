@@ -24,9 +24,9 @@ export const giftIdeas: Translations["giftIdeas"] = {
     nobody: "Für niemand Bestimmten",
     noMatch: "Niemand passt zu „{{query}}“.",
   },
-  notes: { title: "Notizen zu {{name}}" },
+  notes: { title: "Notizen zu {{name}}", quote: "„{{text}}“" },
   filters: {
-    title: "Filter",
+    all: "Filter",
     budget: "Budget",
     min: "Mindestpreis in €",
     max: "Höchstpreis in €",

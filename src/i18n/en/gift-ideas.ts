@@ -22,9 +22,9 @@ export const giftIdeas = {
     nobody: "No one in particular",
     noMatch: "No one matches “{{query}}”.",
   },
-  notes: { title: "Notes about {{name}}" },
+  notes: { title: "Notes about {{name}}", quote: "“{{text}}”" },
   filters: {
-    title: "Filters",
+    all: "Filters",
     budget: "Budget",
     min: "Minimum in €",
     max: "Maximum in €",

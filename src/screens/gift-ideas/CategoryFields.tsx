@@ -28,7 +28,9 @@ export function CategoryFields({ form: { control } }: { form: FilterForm }): Rea
             <Chip
               key={String(category)}
               selectionMode="single"
-              label={t(category === null ? "giftIdeas.filters.noCategory" : `labels.category.${category}`)}
+              label={t(
+                category === null ? "giftIdeas.filters.noCategory" : `labels.category.${category}`,
+              )}
               isSelected={categoryField.value === category}
               onPress={() => selectCategory(category)}
             />

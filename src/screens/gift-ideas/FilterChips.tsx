@@ -17,7 +17,12 @@ interface FilterChipsProps {
   onOpenFilters: (section: FilterSection) => void;
 }
 
-export function FilterChips({ filters, recipientAge, onChange, onOpenFilters }: FilterChipsProps): ReactNode {
+export function FilterChips({
+  filters,
+  recipientAge,
+  onChange,
+  onOpenFilters,
+}: FilterChipsProps): ReactNode {
   const { t } = useTranslation();
   const getBudgetLabel = useBudgetLabel();
   const { age, budget, category, interests, isCategoryOnly } = filters;
@@ -26,7 +31,10 @@ export function FilterChips({ filters, recipientAge, onChange, onOpenFilters }: 
 
   function toggleInterest(interest: Interest): void {
     const others = interests.filter((other) => other !== interest);
-    onChange({ ...filters, interests: interests.includes(interest) ? others : [...others, interest] });
+    onChange({
+      ...filters,
+      interests: interests.includes(interest) ? others : [...others, interest],
+    });
   }
 
   function getCategoryLabel(): string {
@@ -36,8 +44,19 @@ export function FilterChips({ filters, recipientAge, onChange, onOpenFilters }: 
   }
 
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.scrollView} contentContainerStyle={styles.row}>
-      <Button size="small" variant="secondary" icon="options-outline" label={t("giftIdeas.filters.all")} onPress={() => onOpenFilters("all")} />
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.scrollView}
+      contentContainerStyle={styles.row}
+    >
+      <Button
+        size="small"
+        variant="secondary"
+        icon="options-outline"
+        label={t("giftIdeas.filters.all")}
+        onPress={() => onOpenFilters("all")}
+      />
       <Button
         size="small"
         variant={isSameBudget(budget, UNLIMITED_BUDGET) ? "secondary" : "primary"}
@@ -45,7 +64,11 @@ export function FilterChips({ filters, recipientAge, onChange, onOpenFilters }: 
         onPress={() => onOpenFilters("budget")}
       />
       {age !== null && age !== recipientAge && (
-        <Button size="small" label={t("giftIdeas.filters.ageValue", { age })} onPress={() => onOpenFilters("all")} />
+        <Button
+          size="small"
+          label={t("giftIdeas.filters.ageValue", { age })}
+          onPress={() => onOpenFilters("all")}
+        />
       )}
       {[...new Set([...initialInterests, ...interests])].map((interest) => (
         <Chip
@@ -56,7 +79,12 @@ export function FilterChips({ filters, recipientAge, onChange, onOpenFilters }: 
           onPress={() => toggleInterest(interest)}
         />
       ))}
-      <Button size="small" variant={category === null ? "secondary" : "primary"} label={getCategoryLabel()} onPress={() => onOpenFilters("category")} />
+      <Button
+        size="small"
+        variant={category === null ? "secondary" : "primary"}
+        label={getCategoryLabel()}
+        onPress={() => onOpenFilters("category")}
+      />
     </ScrollView>
   );
 }

@@ -23,10 +23,20 @@ interface FilterSheetProps extends SheetVisibility {
   onApply: (filters: GiftFilters) => void;
 }
 
-export function FilterSheet({ isOpen, onClose, section, filters, defaultFilters, onApply }: FilterSheetProps): ReactNode {
+export function FilterSheet({
+  isOpen,
+  onClose,
+  section,
+  filters,
+  defaultFilters,
+  onApply,
+}: FilterSheetProps): ReactNode {
   const { t } = useTranslation();
   const formats = useFormats();
-  const form = useForm({ resolver: zodResolver(giftFiltersSchema), defaultValues: getFilterValues(filters, formats) });
+  const form = useForm({
+    resolver: zodResolver(giftFiltersSchema),
+    defaultValues: getFilterValues(filters, formats),
+  });
   const { isDirty } = form.formState;
 
   const applyFilters = form.handleSubmit((nextFilters) => {
@@ -57,7 +67,9 @@ export function FilterSheet({ isOpen, onClose, section, filters, defaultFilters,
           <Controller
             control={form.control}
             name="interests"
-            render={({ field }) => <InterestsField interests={field.value} onChange={field.onChange} />}
+            render={({ field }) => (
+              <InterestsField interests={field.value} onChange={field.onChange} />
+            )}
           />
         </>
       )}
@@ -66,7 +78,9 @@ export function FilterSheet({ isOpen, onClose, section, filters, defaultFilters,
         <LinkButton
           icon="refresh"
           label={t("giftIdeas.filters.reset")}
-          onPress={() => form.reset(getFilterValues(defaultFilters, formats), { keepDefaultValues: true })}
+          onPress={() =>
+            form.reset(getFilterValues(defaultFilters, formats), { keepDefaultValues: true })
+          }
         />
       )}
     </EditorSheet>

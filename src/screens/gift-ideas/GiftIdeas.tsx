@@ -18,10 +18,19 @@ export function GiftIdeas({ headerButton, initialRecipientIds }: GiftIdeasProps)
   const recipient = useRecipient(recipientIds);
   const recipientSheet = useSheet();
   // A change of any prefilled value starts a new search.
-  const searchKey = JSON.stringify([recipient?.contact.id, recipient?.age, recipient?.contact.interests]);
+  const searchKey = JSON.stringify([
+    recipient?.contact.id,
+    recipient?.age,
+    recipient?.contact.interests,
+  ]);
   return (
     <Screen>
-      <GiftSearchView key={searchKey} headerButton={headerButton} title={t("common.screens.giftIdeas")} recipient={recipient}>
+      <GiftSearchView
+        key={searchKey}
+        headerButton={headerButton}
+        title={t("common.screens.giftIdeas")}
+        recipient={recipient}
+      >
         <RecipientCard recipient={recipient} onPress={() => recipientSheet.openSheet()} />
       </GiftSearchView>
       <RecipientSheet

@@ -26,7 +26,13 @@ interface GiftSearchViewProps {
   children: ReactNode;
 }
 
-export function GiftSearchView({ headerButton, title, recipient, initialSearch, children }: GiftSearchViewProps): ReactNode {
+export function GiftSearchView({
+  headerButton,
+  title,
+  recipient,
+  initialSearch,
+  children,
+}: GiftSearchViewProps): ReactNode {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const filterSheet = useSheet<FilterSection>();
@@ -48,7 +54,11 @@ export function GiftSearchView({ headerButton, title, recipient, initialSearch, 
       </ScreenHeader>
       {!isOnline && hasProducts && (
         <View style={styles.banner}>
-          <Banner severity="warning" icon="cloud-offline-outline" title={t("giftIdeas.offline.title")} />
+          <Banner
+            severity="warning"
+            icon="cloud-offline-outline"
+            title={t("giftIdeas.offline.title")}
+          />
         </View>
       )}
       <ProductGrid
@@ -56,7 +66,8 @@ export function GiftSearchView({ headerButton, title, recipient, initialSearch, 
         recipient={recipient}
         search={search}
         onEndReached={() => {
-          if (query.hasNextPage && !query.isError) void query.fetchNextPage({ cancelRefetch: false });
+          if (query.hasNextPage && !query.isError)
+            void query.fetchNextPage({ cancelRefetch: false });
         }}
         header={
           <>

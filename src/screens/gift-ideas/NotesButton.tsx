@@ -30,7 +30,11 @@ export function NotesButton({ name, notes }: NotesButtonProps): ReactNode {
   const title = t("giftIdeas.notes.title", { name });
   return (
     <>
-      <Touchable aria-label={title} onPress={() => sheet.openSheet()} style={[styles.button, { borderColor: colors.border }]}>
+      <Touchable
+        aria-label={title}
+        onPress={() => sheet.openSheet()}
+        style={[styles.button, { borderColor: colors.border }]}
+      >
         <Icon name="document-text-outline" color="link" />
         <ThemedText variant="smallStrong" color="link">
           {notes.length}
@@ -52,5 +56,10 @@ export function NotesButton({ name, notes }: NotesButtonProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  button: { alignItems: "center", justifyContent: "center", paddingHorizontal: SPACE.lg, borderLeftWidth: 1 },
+  button: {
+    alignItems: "center",
+    justifyContent: "center",
+    paddingHorizontal: SPACE.lg,
+    borderLeftWidth: 1,
+  },
 });

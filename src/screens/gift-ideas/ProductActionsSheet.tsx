@@ -16,7 +16,15 @@ interface ProductActionsSheetProps extends SheetVisibility {
   onFindSimilar: ProductAction;
 }
 
-export function ProductActionsSheet({ isOpen, onClose, product, isBookmarked, onOpen, onToggleBookmark, onFindSimilar }: ProductActionsSheetProps): ReactNode {
+export function ProductActionsSheet({
+  isOpen,
+  onClose,
+  product,
+  isBookmarked,
+  onOpen,
+  onToggleBookmark,
+  onFindSimilar,
+}: ProductActionsSheetProps): ReactNode {
   const { t } = useTranslation();
   const { formatPrice } = useFormats();
 
@@ -26,10 +34,23 @@ export function ProductActionsSheet({ isOpen, onClose, product, isBookmarked, on
   }
 
   return (
-    <BottomSheet isOpen={isOpen} onClose={onClose} title={product.title} message={`${product.partner} · ${formatPrice(product.price_cents)}`}>
+    <BottomSheet
+      isOpen={isOpen}
+      onClose={onClose}
+      title={product.title}
+      message={`${product.partner} · ${formatPrice(product.price_cents)}`}
+    >
       <CardList>
-        <ListRow icon="sparkles-outline" title={t("giftIdeas.moreLikeThis")} onPress={() => runAction(onFindSimilar)} />
-        <ListRow icon="gift-outline" title={t("giftIdeas.viewDetails")} onPress={() => runAction(onOpen)} />
+        <ListRow
+          icon="sparkles-outline"
+          title={t("giftIdeas.moreLikeThis")}
+          onPress={() => runAction(onFindSimilar)}
+        />
+        <ListRow
+          icon="gift-outline"
+          title={t("giftIdeas.viewDetails")}
+          onPress={() => runAction(onOpen)}
+        />
         <ListRow
           icon={isBookmarked ? "bookmark" : "bookmark-outline"}
           title={t(isBookmarked ? "giftIdeas.bookmark.remove" : "giftIdeas.bookmark.add")}

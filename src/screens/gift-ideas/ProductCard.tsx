@@ -23,7 +23,14 @@ interface ProductCardProps {
   onOpenActions: () => void;
 }
 
-export function ProductCard({ product, isBookmarked, purchaseStatus, onOpen, onToggleBookmark, onOpenActions }: ProductCardProps): ReactNode {
+export function ProductCard({
+  product,
+  isBookmarked,
+  purchaseStatus,
+  onOpen,
+  onToggleBookmark,
+  onOpenActions,
+}: ProductCardProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const price = useFormats().formatPrice(product.price_cents);
@@ -83,6 +90,13 @@ const styles = StyleSheet.create({
   text: { padding: SPACE.md, paddingBottom: 10 },
   price: { marginTop: SPACE.xs },
   status: { position: "absolute", left: SPACE.sm, bottom: SPACE.sm, borderRadius: RADIUS.card },
-  bookmark: { position: "absolute", top: SPACE.sm, right: SPACE.sm, width: 36, height: 36, borderRadius: RADIUS.round },
+  bookmark: {
+    position: "absolute",
+    top: SPACE.sm,
+    right: SPACE.sm,
+    width: 36,
+    height: 36,
+    borderRadius: RADIUS.round,
+  },
   actions: { position: "absolute", right: 0, bottom: 0 },
 });

@@ -26,7 +26,14 @@ interface ProductGridProps {
   onEndReached: () => void;
 }
 
-export function ProductGrid({ products, recipient, search, header, footer, onEndReached }: ProductGridProps): ReactNode {
+export function ProductGrid({
+  products,
+  recipient,
+  search,
+  header,
+  footer,
+  onEndReached,
+}: ProductGridProps): ReactNode {
   const navigation = useNavigation();
   const queryClient = useQueryClient();
   const paddingBottom = useBottomPadding();
@@ -59,7 +66,10 @@ export function ProductGrid({ products, recipient, search, header, footer, onEnd
         initialNumToRender={4}
         windowSize={7}
         renderItem={({ item: product }) => (
-          <Animated.View entering={FadeIn.duration(DURATION_MS.medium)} style={[styles.cell, { width: columnWidth }]}>
+          <Animated.View
+            entering={FadeIn.duration(DURATION_MS.medium)}
+            style={[styles.cell, { width: columnWidth }]}
+          >
             <ProductCard
               product={product}
               isBookmarked={isBookmarked(product)}
@@ -85,7 +95,9 @@ export function ProductGrid({ products, recipient, search, header, footer, onEnd
           isBookmarked={isBookmarked(actionsSheet.value)}
           onOpen={openProduct}
           onToggleBookmark={toggleBookmark}
-          onFindSimilar={(product) => navigation.dispatch(StackActions.push("SimilarGiftIdeas", { ...routeParams, product }))}
+          onFindSimilar={(product) =>
+            navigation.dispatch(StackActions.push("SimilarGiftIdeas", { ...routeParams, product }))
+          }
         />
       )}
       <RecipientSheet {...recipientSheetProps} />

@@ -59,7 +59,11 @@ export function RecipientCard({ recipient, onPress }: RecipientCardProps): React
     <Card style={styles.card}>
       <ListRow
         leading={!isNarrow && <ContactAvatar contact={contact} />}
-        title={age === null ? t("giftIdeas.recipient.name", { name }) : t("giftIdeas.recipient.nameAndAge", { name, age })}
+        title={
+          age === null
+            ? t("giftIdeas.recipient.name", { name })
+            : t("giftIdeas.recipient.nameAndAge", { name, age })
+        }
         titleVariant="bodyStrong"
         maxTitleLines={2}
         subtitle={

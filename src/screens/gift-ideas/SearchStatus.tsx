@@ -17,7 +17,12 @@ interface SearchStatusProps {
 }
 
 /** Follows the loaded products, or fills the screen when there are none. */
-export function SearchStatus({ query, filters, onStartSearch, onOpenFilters }: SearchStatusProps): ReactNode {
+export function SearchStatus({
+  query,
+  filters,
+  onStartSearch,
+  onOpenFilters,
+}: SearchStatusProps): ReactNode {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const hasProducts = Boolean(query.data?.products.length);
@@ -25,24 +30,47 @@ export function SearchStatus({ query, filters, onStartSearch, onOpenFilters }: S
   // Above loaded products, a banner shows the offline message.
   if (!isOnline && hasProducts) return null;
   if (!isOnline || (query.isError && !query.isFetching)) {
-    return <GiftsErrorView error={query.error} onRetry={query.data ? query.fetchNextPage : query.refetch} />;
+    return (
+      <GiftsErrorView
+        error={query.error}
+        onRetry={query.data ? query.fetchNextPage : query.refetch}
+      />
+    );
   }
-  if (!query.data || query.hasNextPage) return <ProductGridSkeleton rowCount={hasProducts ? 1 : 3} />;
+  if (!query.data || query.hasNextPage)
+    return <ProductGridSkeleton rowCount={hasProducts ? 1 : 3} />;
 
-  const filtersLink = <LinkButton size="regular" label={t("giftIdeas.changeFilters")} onPress={onOpenFilters} />;
+  const filtersLink = (
+    <LinkButton size="regular" label={t("giftIdeas.changeFilters")} onPress={onOpenFilters} />
+  );
   if (query.data.matchCount === 0) {
     return (
-      <StatusView icon="search" title={t("giftIdeas.empty.title")} message={t("giftIdeas.empty.message")}>
+      <StatusView
+        icon="search"
+        title={t("giftIdeas.empty.title")}
+        message={t("giftIdeas.empty.message")}
+      >
         {!isSameBudget(filters.budget, UNLIMITED_BUDGET) && (
-          <Button label={t("giftIdeas.empty.anyPrice")} onPress={() => onStartSearch({ ...filters, budget: UNLIMITED_BUDGET })} />
+          <Button
+            label={t("giftIdeas.empty.anyPrice")}
+            onPress={() => onStartSearch({ ...filters, budget: UNLIMITED_BUDGET })}
+          />
         )}
         {filtersLink}
       </StatusView>
     );
   }
   return (
-    <StatusView icon="checkmark-done" title={t("giftIdeas.exhausted.title")} message={t("giftIdeas.exhausted.message")}>
-      <Button icon="refresh" label={t("giftIdeas.exhausted.restart")} onPress={() => onStartSearch(filters)} />
+    <StatusView
+      icon="checkmark-done"
+      title={t("giftIdeas.exhausted.title")}
+      message={t("giftIdeas.exhausted.message")}
+    >
+      <Button
+        icon="refresh"
+        label={t("giftIdeas.exhausted.restart")}
+        onPress={() => onStartSearch(filters)}
+      />
       {filtersLink}
     </StatusView>
   );

@@ -10,7 +10,9 @@ import { getShortName } from "@/logic/names";
 import type { StackScreenProps } from "@/navigation/routes";
 import { GiftSearchView } from "./GiftSearchView";
 
-export function SimilarGiftIdeasScreen({ route: { params } }: StackScreenProps<"SimilarGiftIdeas">): ReactNode {
+export function SimilarGiftIdeasScreen({
+  route: { params },
+}: StackScreenProps<"SimilarGiftIdeas">): ReactNode {
   const { t } = useTranslation();
   const recipient = useRecipient(params);
   const { product, search } = params;
@@ -28,7 +30,10 @@ export function SimilarGiftIdeasScreen({ route: { params } }: StackScreenProps<"
             title={t("giftIdeas.similarTo", { title: product.title })}
             titleVariant="bodyStrong"
             maxTitleLines={2}
-            subtitle={recipient && t("giftIdeas.recipient.name", { name: getShortName(recipient.contact.name) })}
+            subtitle={
+              recipient &&
+              t("giftIdeas.recipient.name", { name: getShortName(recipient.contact.name) })
+            }
           />
         </Card>
       </GiftSearchView>

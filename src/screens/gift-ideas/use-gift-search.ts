@@ -5,7 +5,7 @@ import { type GiftFilters, type GiftSearch, getPrefilledFilters } from "@/logic/
 import type { Recipient } from "@/logic/gifts";
 import { type SuggestionsQuery, useSuggestions } from "./use-suggestions";
 
-export interface GiftSearchControls {
+interface GiftSearchControls {
   search: GiftSearch;
   query: SuggestionsQuery;
   /** Starts a new search, which can show every product again. */
@@ -14,7 +14,10 @@ export interface GiftSearchControls {
 }
 
 /** Without `initialSearch`, starts with the recipient's age, interests and remembered budget. */
-export function useGiftSearch(recipient: Recipient | null, initialSearch?: GiftSearch): GiftSearchControls {
+export function useGiftSearch(
+  recipient: Recipient | null,
+  initialSearch?: GiftSearch,
+): GiftSearchControls {
   const { generateId } = useServices();
   const contactId = recipient?.contact.id;
   const [budget, setBudget] = useBudget(contactId);

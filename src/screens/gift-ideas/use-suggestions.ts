@@ -1,5 +1,9 @@
 import { useIsFocused } from "@react-navigation/native";
-import { type InfiniteData, type UseInfiniteQueryResult, useInfiniteQuery } from "@tanstack/react-query";
+import {
+  type InfiniteData,
+  type UseInfiniteQueryResult,
+  useInfiniteQuery,
+} from "@tanstack/react-query";
 import { useStores } from "@/hooks/use-stores";
 import { indexById } from "@/logic/collections";
 import { type GiftSearch, getProductQuery } from "@/logic/gift-search";
@@ -26,7 +30,11 @@ function mergePages({ pages }: InfiniteData<ProductPage>): Suggestions {
 }
 
 /** Loads products that `search` has not shown yet. A new `listId` starts with an empty list. */
-export function useSuggestions(search: GiftSearch, listId: string, contactId: string | undefined): SuggestionsQuery {
+export function useSuggestions(
+  search: GiftSearch,
+  listId: string,
+  contactId: string | undefined,
+): SuggestionsQuery {
   const { api } = useStores();
 
   async function fetchPage(signal: AbortSignal): Promise<ProductPage> {

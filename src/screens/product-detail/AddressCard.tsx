@@ -20,7 +20,12 @@ export function AddressCard({ contact }: { contact: Contact }): ReactNode {
         subtitle={t(address ? "product.address.copyHint" : "product.address.addHint")}
         onPress={() => sheet.openSheet()}
       />
-      <ContactAddressSheet key={sheet.key} isOpen={sheet.isOpen} onClose={sheet.closeSheet} contact={contact} />
+      <ContactAddressSheet
+        key={sheet.key}
+        isOpen={sheet.isOpen}
+        onClose={sheet.closeSheet}
+        contact={contact}
+      />
     </Card>
   );
 }

@@ -14,7 +14,11 @@ interface CheckoutFooterProps {
   onSelectRecipient: (contact: Contact) => void;
 }
 
-export function CheckoutFooter({ product, recipient, onSelectRecipient }: CheckoutFooterProps): ReactNode {
+export function CheckoutFooter({
+  product,
+  recipient,
+  onSelectRecipient,
+}: CheckoutFooterProps): ReactNode {
   const { t } = useTranslation();
   const sheet = useSheet();
   return (
@@ -22,12 +26,20 @@ export function CheckoutFooter({ product, recipient, onSelectRecipient }: Checko
       {recipient ? (
         <SendButton product={product} recipient={recipient} />
       ) : (
-        <Button icon="person-outline" label={t("product.chooseRecipient")} onPress={() => sheet.openSheet()} />
+        <Button
+          icon="person-outline"
+          label={t("product.chooseRecipient")}
+          onPress={() => sheet.openSheet()}
+        />
       )}
       <ThemedText variant="small" color="textSecondary" align="center">
         {t("product.partnerNotice", { partner: product.partner })}
       </ThemedText>
-      <RecipientSheet isOpen={sheet.isOpen} onClose={sheet.closeSheet} onSelect={onSelectRecipient} />
+      <RecipientSheet
+        isOpen={sheet.isOpen}
+        onClose={sheet.closeSheet}
+        onSelect={onSelectRecipient}
+      />
     </>
   );
 }

@@ -13,7 +13,11 @@ interface ContactAddressSheetProps extends SheetVisibility {
 }
 
 /** An `AddressSheet` that saves to `contact`. */
-export function ContactAddressSheet({ contact, onSaved, ...visibility }: ContactAddressSheetProps): ReactNode {
+export function ContactAddressSheet({
+  contact,
+  onSaved,
+  ...visibility
+}: ContactAddressSheetProps): ReactNode {
   const { t } = useTranslation();
   const records = useRecords();
   const saveEdits = useSaveEdits();

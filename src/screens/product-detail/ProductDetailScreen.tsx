@@ -25,7 +25,10 @@ import { CheckoutFooter } from "./CheckoutFooter";
 import { ProductOverview } from "./ProductOverview";
 import { ProductSkeleton } from "./ProductSkeleton";
 
-export function ProductDetailScreen({ navigation, route: { params } }: StackScreenProps<"ProductDetail">): ReactNode {
+export function ProductDetailScreen({
+  navigation,
+  route: { params },
+}: StackScreenProps<"ProductDetail">): ReactNode {
   const { t } = useTranslation();
   const { generateId } = useServices();
   const isOnline = useIsOnline();
@@ -43,7 +46,11 @@ export function ProductDetailScreen({ navigation, route: { params } }: StackScre
 
   function findSimilarProducts(original: Product): void {
     const search = params.search ?? { id: generateId(), filters };
-    navigation.navigate("SimilarGiftIdeas", { ...getRecipientIds(recipient), search, product: original });
+    navigation.navigate("SimilarGiftIdeas", {
+      ...getRecipientIds(recipient),
+      search,
+      product: original,
+    });
   }
 
   function openGiftIdeas(): void {
@@ -55,12 +62,21 @@ export function ProductDetailScreen({ navigation, route: { params } }: StackScre
   function renderStatus(): ReactNode {
     if (isDiscontinued) {
       return (
-        <StatusView icon="storefront" title={t("product.discontinued.title")} message={t("product.discontinued.message")}>
-          <Button icon="gift-outline" label={t("product.discontinued.findOther")} onPress={openGiftIdeas} />
+        <StatusView
+          icon="storefront"
+          title={t("product.discontinued.title")}
+          message={t("product.discontinued.message")}
+        >
+          <Button
+            icon="gift-outline"
+            label={t("product.discontinued.findOther")}
+            onPress={openGiftIdeas}
+          />
         </StatusView>
       );
     }
-    if (!isOnline || query.isError) return <GiftsErrorView error={query.error} onRetry={query.refetch} />;
+    if (!isOnline || query.isError)
+      return <GiftsErrorView error={query.error} onRetry={query.refetch} />;
     return <ProductSkeleton />;
   }
 
@@ -68,12 +84,30 @@ export function ProductDetailScreen({ navigation, route: { params } }: StackScre
     <Screen>
       <ScreenHeader button="back">
         {product && (
-          <BookmarkButton productTitle={product.title} isBookmarked={isBookmarked(product)} onPress={() => toggleBookmark(product)} style={styles.bookmark} />
+          <BookmarkButton
+            productTitle={product.title}
+            isBookmarked={isBookmarked(product)}
+            onPress={() => toggleBookmark(product)}
+            style={styles.bookmark}
+          />
         )}
       </ScreenHeader>
       {product ? (
-        <ScrollBody footer={<CheckoutFooter product={product} recipient={recipient} onSelectRecipient={selectRecipient} />}>
-          <ProductOverview product={product} recipient={recipient} filters={filters} onFindSimilar={() => findSimilarProducts(product)} />
+        <ScrollBody
+          footer={
+            <CheckoutFooter
+              product={product}
+              recipient={recipient}
+              onSelectRecipient={selectRecipient}
+            />
+          }
+        >
+          <ProductOverview
+            product={product}
+            recipient={recipient}
+            filters={filters}
+            onFindSimilar={() => findSimilarProducts(product)}
+          />
           {recipient && <AddressCard contact={recipient.contact} />}
         </ScrollBody>
       ) : (

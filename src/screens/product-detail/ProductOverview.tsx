@@ -24,7 +24,12 @@ interface ProductOverviewProps {
   onFindSimilar: () => void;
 }
 
-export function ProductOverview({ product, recipient, filters, onFindSimilar }: ProductOverviewProps): ReactNode {
+export function ProductOverview({
+  product,
+  recipient,
+  filters,
+  onFindSimilar,
+}: ProductOverviewProps): ReactNode {
   const { t } = useTranslation();
   const { formatPrice } = useFormats();
   const name = getShortName(recipient?.contact.name ?? "");
@@ -46,21 +51,36 @@ export function ProductOverview({ product, recipient, filters, onFindSimilar }: 
         <ThemedText variant="small" color="textSecondary">
           {product.partner} · {t(`labels.category.${product.category}`)}
         </ThemedText>
-        <ThemedText role="heading" variant={product.title.length > MAX_LARGE_TITLE_LENGTH ? "title" : "largeTitle"}>
+        <ThemedText
+          role="heading"
+          variant={product.title.length > MAX_LARGE_TITLE_LENGTH ? "title" : "largeTitle"}
+        >
           {product.title}
         </ThemedText>
         <WrappingRow style={styles.priceRow}>
           <ThemedText variant="title">{formatPrice(product.price_cents)}</ThemedText>
-          <LinkButton icon="sparkles-outline" label={t("giftIdeas.moreLikeThis")} onPress={onFindSimilar} />
+          <LinkButton
+            icon="sparkles-outline"
+            label={t("giftIdeas.moreLikeThis")}
+            onPress={onFindSimilar}
+          />
         </WrappingRow>
         <WrappingRow>
-          {purchaseStatus && <Badge icon="gift" color="gift" label={t(`product.purchaseStatus.${purchaseStatus}`, { name })} />}
+          {purchaseStatus && (
+            <Badge
+              icon="gift"
+              color="gift"
+              label={t(`product.purchaseStatus.${purchaseStatus}`, { name })}
+            />
+          )}
           {reasonLabels.map((label) => (
             <Badge key={label} icon="checkmark" color="call" label={label} />
           ))}
         </WrappingRow>
       </View>
-      {product.description !== "" && <ThemedText color="textSecondary">{product.description}</ThemedText>}
+      {product.description !== "" && (
+        <ThemedText color="textSecondary">{product.description}</ThemedText>
+      )}
     </View>
   );
 }

@@ -42,9 +42,23 @@ export function SendButton({ product, recipient }: SendButtonProps): ReactNode {
 
   return (
     <>
-      {!isOnline && <Banner severity="warning" icon="cloud-offline-outline" title={t("giftIdeas.offline.title")} />}
-      {isOnline && hasFailed && <Banner severity="error" icon="storefront-outline" title={t("product.shopUnavailable")} />}
-      <Button icon="paper-plane-outline" label={t("product.send", { name })} isLoading={isOpening} disabled={!isOnline} onPress={sendGift} />
+      {!isOnline && (
+        <Banner
+          severity="warning"
+          icon="cloud-offline-outline"
+          title={t("giftIdeas.offline.title")}
+        />
+      )}
+      {isOnline && hasFailed && (
+        <Banner severity="error" icon="storefront-outline" title={t("product.shopUnavailable")} />
+      )}
+      <Button
+        icon="paper-plane-outline"
+        label={t("product.send", { name })}
+        isLoading={isOpening}
+        disabled={!isOnline}
+        onPress={sendGift}
+      />
       <BottomSheet
         isOpen={missingAddressSheet.isOpen}
         onClose={missingAddressSheet.closeSheet}
