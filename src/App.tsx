@@ -10,6 +10,7 @@ import { DataProvider } from "@/components/providers/DataProvider";
 import { LanguageProvider } from "@/components/providers/LanguageProvider";
 import { SnackbarProvider } from "@/components/providers/SnackbarProvider";
 import { TodayProvider } from "@/components/providers/TodayProvider";
+import { ReminderScheduler } from "@/components/reminders/ReminderScheduler";
 import { useServices } from "@/hooks/use-services";
 import { useSession } from "@/hooks/use-session";
 import { AppNavigator } from "@/navigation/AppNavigator";
@@ -51,11 +52,13 @@ export function App({ services }: { services: AppServices }): ReactNode {
       <SafeAreaProvider>
         <KeyboardProvider>
           <DataProvider services={services}>
-            <LanguageProvider>
-              <AppearanceProvider>
-                <AppContent />
-              </AppearanceProvider>
-            </LanguageProvider>
+            <ReminderScheduler>
+              <LanguageProvider>
+                <AppearanceProvider>
+                  <AppContent />
+                </AppearanceProvider>
+              </LanguageProvider>
+            </ReminderScheduler>
           </DataProvider>
         </KeyboardProvider>
       </SafeAreaProvider>

@@ -109,7 +109,7 @@ export function createFakePushGateway(options: FakePushGatewayOptions = {}): Fak
     async showTestNotification(text) {
       calls.push({ method: "showTestNotification", argument: text });
       if (permission !== "granted") return;
-      const id = `test:${calls.length}`;
+      const id = `test:${Date.now()}:${calls.length}`;
       setDelivered([
         ...delivered,
         { ...text, id, target: { screen: "today" }, contactIds: [], hasCallActions: false },

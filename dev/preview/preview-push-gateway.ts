@@ -2,10 +2,13 @@ import type { NotificationPermission } from "@/services/notifications/push-gatew
 import { createFakePushGateway, type FakePushGateway } from "../fakes/fake-push-gateway";
 import { PERMISSION_KEY } from "./storage-keys";
 
-/** A fake gateway whose permission survives a reload. */
+const DELIVERY_INTERVAL_MS = 1000;
+
+/** A fake gateway that delivers on the browser's clock, and whose permission survives a reload. */
 export function createPreviewPushGateway(): FakePushGateway {
   const storedPermission = localStorage.getItem(PERMISSION_KEY) as NotificationPermission | null;
   const gateway = createFakePushGateway({ permission: storedPermission ?? "undetermined" });
+  setInterval(() => gateway.deliverDue(Date.now()), DELIVERY_INTERVAL_MS);
 
   function setPermission(permission: NotificationPermission): void {
     gateway.setPermission(permission);

@@ -1,5 +1,6 @@
 import { useQuery, useQueryClient } from "@tanstack/react-query";
 import type { NotificationPermission } from "@/services/notifications/push-gateway";
+import { useReminderScheduler } from "./use-reminder-scheduler";
 import { useServices } from "./use-services";
 
 interface NotificationPermissionState {
@@ -13,6 +14,7 @@ const QUERY_KEY = ["notification-permission"];
 export function useNotificationPermission(): NotificationPermissionState {
   const { pushGateway } = useServices();
   const queryClient = useQueryClient();
+  const scheduler = useReminderScheduler();
   const { data: permission } = useQuery({
     queryKey: QUERY_KEY,
     queryFn: () => pushGateway.getPermission(),
@@ -23,6 +25,7 @@ export function useNotificationPermission(): NotificationPermissionState {
   async function requestPermission(): Promise<NotificationPermission> {
     const result = await pushGateway.requestPermission();
     queryClient.setQueryData(QUERY_KEY, result);
+    scheduler.requestRun();
     return result;
   }
 

@@ -2,7 +2,6 @@ import { DefaultTheme, NavigationContainer, type Theme } from "@react-navigation
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactNode } from "react";
 import { useReducedMotion } from "react-native-reanimated";
-import { ReminderScheduler } from "@/components/reminders/ReminderScheduler";
 import { useSession } from "@/hooks/use-session";
 import { AddressBookImportScreen } from "@/screens/address-book-import/AddressBookImportScreen";
 import { CodeEntryScreen } from "@/screens/code-entry/CodeEntryScreen";
@@ -66,7 +65,6 @@ export function AppNavigator(): ReactNode {
           navigationKey={String(isSignedIn)}
         />
       </Stack.Navigator>
-      <ReminderScheduler />
     </NavigationContainer>
   );
 }

@@ -29,6 +29,8 @@ export interface AppStores {
   subscribeToAccountCleared(listener: () => void): () => void;
   /** Resolves when every edit and local value so far is stored, or a write has failed. */
   flushStorage(): Promise<void>;
+  /** Resolves when the running sync attempt, if any, has succeeded or failed. */
+  waitForSyncAttempt(): Promise<void>;
   /** Loads the stored state, and syncs while signed in until the returned function is called. */
   start(): () => void;
 }
@@ -79,9 +81,13 @@ export function createAppStores(services: StoreServices): AppStores {
     return account.getEmail() !== null;
   }
 
+  async function waitForSyncAttempt(): Promise<void> {
+    await syncClient?.waitForAttempt();
+  }
+
   async function syncNow(): Promise<void> {
     syncClient?.requestSync();
-    await syncClient?.waitForAttempt();
+    await waitForSyncAttempt();
     await flushStorage();
   }
 
@@ -138,6 +144,7 @@ export function createAppStores(services: StoreServices): AppStores {
     localValues,
     subscribeToAccountCleared: account.subscribeToCleared,
     flushStorage,
+    waitForSyncAttempt,
     start,
   };
 }

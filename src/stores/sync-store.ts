@@ -1,6 +1,7 @@
 import { replaceEqualDeep } from "@tanstack/react-query";
 import { createStore, type StoreApi } from "zustand/vanilla";
 import type { Change } from "@/logic/records";
+import { isUploadable } from "@/services/sync/push-batch";
 import {
   discardRejectedChange,
   listRejectedChanges,
@@ -23,7 +24,7 @@ interface SyncProgress {
   pendingCount: number;
   rejectedChanges: readonly RejectedChange[];
   hasCompletedFirstPull: boolean;
-  /** The server revision that the local records equal, or null while they equal none. */
+  /** The server revision that the local records equal apart from rejected changes, else null. */
   syncedRevision: number | null;
 }
 
@@ -71,10 +72,11 @@ export function createSyncStore(
 
 function getProgress(replica: Replica): SyncProgress {
   const { cursor, knownRevision, hasCompletedFirstPull } = replica.getCheckpoint();
-  const pendingCount = replica.table.listPending().length;
-  const isSynced = hasCompletedFirstPull && pendingCount === 0 && cursor === knownRevision;
+  const pendingRecords = replica.table.listPending();
+  const hasUploadableChange = pendingRecords.some((record) => isUploadable(replica.table, record));
+  const isSynced = hasCompletedFirstPull && !hasUploadableChange && cursor === knownRevision;
   return {
-    pendingCount,
+    pendingCount: pendingRecords.length,
     rejectedChanges: listRejectedChanges(replica.table),
     hasCompletedFirstPull,
     syncedRevision: isSynced ? cursor : null,

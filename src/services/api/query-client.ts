@@ -15,7 +15,7 @@ export function createQueryClient(): QueryClient {
   });
 }
 
-function isTransientError(error: Error): boolean {
+export function isTransientError(error: Error): boolean {
   if (!(error instanceof ApiError)) return false;
   return error.failure.kind !== "server" || error.failure.status >= 500;
 }

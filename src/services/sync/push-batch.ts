@@ -37,7 +37,8 @@ export function selectPushBatch(table: ReadonlyRecordTable): Change[] {
   return batch;
 }
 
-function isUploadable(table: ReadonlyRecordTable, record: LocalRecord): boolean {
+/** False for a rejected change, and for the children of a rejected contact that was never stored. */
+export function isUploadable(table: ReadonlyRecordTable, record: LocalRecord): boolean {
   const parent = getParent(table, record.change);
   const isBlockedByParent = parent?.rejection !== undefined && parent.serverUpdatedAt === null;
   return record.rejection === undefined && !isBlockedByParent;
