@@ -38,6 +38,8 @@ export interface FakePushGateway extends PushGateway {
   subscribeToDelivered(listener: () => void): () => void;
   /** Fires the requests due by `now` (epoch milliseconds) and returns those that were shown. */
   deliverDue(now: number): PlannedNotification[];
+  /** Swipes a notification out of the tray. */
+  dismissDelivered(id: string): void;
   /** Taps `notification` or presses its action. Without a subscriber this acts as a cold start. */
   emitResponse(notification: DeliveredNotification, action?: NotificationResponse["action"]): void;
 }
@@ -59,9 +61,14 @@ export function createFakePushGateway(options: FakePushGatewayOptions = {}): Fak
     for (const listener of deliveredListeners) listener();
   }
 
+  function dismissDelivered(id: string): void {
+    setDelivered(delivered.filter((notification) => notification.id !== id));
+  }
+
   return {
     capacity,
     calls,
+    dismissDelivered,
     getPermission: async () => permission,
     getDeviceToken: async () => deviceToken,
     listScheduled: async () =>
@@ -145,12 +152,14 @@ export function createFakePushGateway(options: FakePushGatewayOptions = {}): Fak
       const due = pending.filter(({ dueAt }) => dueAt <= now);
       pending = pending.filter(({ dueAt }) => dueAt > now);
       if (permission !== "granted" || due.length === 0) return [];
+      // As on a phone, a notification replaces a delivered one with the same id.
+      for (const { id } of due) dismissDelivered(id);
       setDelivered([...delivered, ...due]);
       return due;
     },
 
     emitResponse({ id, target }, action = "open") {
-      setDelivered(delivered.filter((notification) => notification.id !== id));
+      dismissDelivered(id);
       const response = { id: `${id}:${action}`, action, target };
       if (responseListeners.size === 0) launchResponse = response;
       for (const listener of responseListeners) listener(response);

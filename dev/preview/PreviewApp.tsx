@@ -1,5 +1,7 @@
 import type { ReactNode } from "react";
+import { SafeAreaProvider } from "react-native-safe-area-context";
 import { App } from "@/App";
+import { NotificationBanners } from "./NotificationBanners";
 import { applyPhoneStyles } from "./phone-styles";
 import { createPreviewServices } from "./preview-services";
 
@@ -7,5 +9,10 @@ applyPhoneStyles();
 const services = createPreviewServices();
 
 export function PreviewApp(): ReactNode {
-  return <App services={services} />;
+  return (
+    <SafeAreaProvider>
+      <App services={services} />
+      <NotificationBanners gateway={services.pushGateway} />
+    </SafeAreaProvider>
+  );
 }

@@ -2,7 +2,7 @@ import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
 import type { Contact, Records, Settings } from "@/logic/records";
 import type { ReminderRecords } from "@/logic/reminders";
-import type { ApplyEdits } from "@/stores/records-store";
+import { type ApplyEdits, selectReminderRecords } from "@/stores/records-store";
 import { useStores } from "./use-stores";
 
 /** Each array keeps its identity until a record of its type changes. Its order is unspecified. */
@@ -12,10 +12,7 @@ export function useRecords(): Records {
 
 /** The records that reminders depend on. The object keeps its identity when only notes change. */
 export function useReminderRecords(): ReminderRecords {
-  return useStore(
-    useStores().records,
-    useShallow(({ records: { notes, ...reminderRecords } }) => reminderRecords),
-  );
+  return useStore(useStores().records, useShallow(selectReminderRecords));
 }
 
 export function useSettings(): Settings {

@@ -1,4 +1,5 @@
 import type { TFunction } from "i18next";
+import { formatDaysAhead } from "@/i18n/day-counts";
 import { isBirthdayOccasion } from "./birthdays";
 import { memoize } from "./collections";
 import { getDaysBetween } from "./dates";
@@ -34,12 +35,7 @@ export function createReminderFormatter(
 ): ReminderFormatter {
   const formatRelation = memoize((relation: Relation): string => t(`labels.relation.${relation}`));
   const namesById = getDistinctNameById(contacts, formatRelation);
-  const formatDaysAhead = memoize((count: number): string => {
-    if (count === 0) return t("reminders.when.today");
-    return count === 1
-      ? t("reminders.when.tomorrow")
-      : t("reminders.when.inDays", { dayCount: count });
-  });
+  const formatWhen = memoize((dayCount: number): string => formatDaysAhead(t, dayCount));
   const giftPrompt = t("reminders.giftPrompt");
 
   function formatName(contact: Contact): string {
@@ -57,7 +53,7 @@ export function createReminderFormatter(
         return t("reminders.anniversaryYears", { name, possessive, count: yearCount });
       }
     }
-    const when = formatDaysAhead(getDaysBetween(date, occurrence.date));
+    const when = formatWhen(getDaysBetween(date, occurrence.date));
     const text = t(`reminders.occasion.${variant}`, {
       name,
       possessive,

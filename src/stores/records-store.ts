@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 import { shallow } from "zustand/vanilla/shallow";
 import type { Edit, Records } from "@/logic/records";
+import type { ReminderRecords } from "@/logic/reminders";
 import type { Clock } from "@/services/platform/clock";
 import type { Device } from "@/services/platform/device";
 import { createDefaultSettings } from "@/services/sync/default-settings";
@@ -33,6 +34,11 @@ interface RecordsStoreOptions {
   device: Pick<Device, "getLocale" | "getTimeZone">;
   hasAccount(): boolean;
   onEdited(): void;
+}
+
+export function selectReminderRecords({ records }: RecordsState): ReminderRecords {
+  const { notes, ...reminderRecords } = records;
+  return reminderRecords;
 }
 
 export function createRecordsStore(options: RecordsStoreOptions): StoreApi<RecordsState> {

@@ -2,7 +2,6 @@ import { focusManager } from "@tanstack/react-query";
 import { createStore, type StoreApi } from "zustand/vanilla";
 import { shallow } from "zustand/vanilla/shallow";
 import { addDays, getLocalDate, getReminderInstant } from "@/logic/dates";
-import type { ReminderRecords } from "@/logic/reminders";
 import { createDeferredTask } from "@/services/deferred-task";
 import {
   type LocalSchedule,
@@ -10,7 +9,7 @@ import {
   updateLocalSchedule,
 } from "@/services/notifications/local-schedule";
 import type { AppStores } from "../app-stores";
-import type { RecordsState } from "../records-store";
+import { selectReminderRecords } from "../records-store";
 import { startDeviceRegistration } from "./device-registration";
 import { startScheduleReports } from "./schedule-reports";
 import type { SchedulerState } from "./scheduler-state";
@@ -27,11 +26,6 @@ export interface Scheduler {
   flushRuns(): Promise<void>;
   /** Schedules until the returned function is called. */
   start(): () => void;
-}
-
-function selectReminderRecords({ records }: RecordsState): ReminderRecords {
-  const { notes: _notes, ...reminderRecords } = records;
-  return reminderRecords;
 }
 
 /** A plan expires at midnight, or earlier when a notification is due. Returns epoch milliseconds. */

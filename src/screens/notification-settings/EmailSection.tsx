@@ -1,0 +1,72 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { useStore } from "zustand";
+import { ChoiceList } from "@/components/ui/ChoiceList";
+import { IconLabel } from "@/components/ui/IconLabel";
+import { SectionHeader } from "@/components/ui/SectionHeader";
+import { useSettings } from "@/hooks/use-records";
+import { useReminderScheduler } from "@/hooks/use-reminder-scheduler";
+import { useSaveSettings } from "@/hooks/use-save-settings";
+import { useSession } from "@/hooks/use-session";
+import { useSyncStatus } from "@/hooks/use-sync-status";
+import { EMAIL_REMINDER_MODES } from "@/logic/records";
+import { SPACE } from "@/theme/metrics";
+
+/** Says so when the server's e-mail schedule may lack the latest changes. */
+function ReportProblem(): ReactNode {
+  const { t } = useTranslation();
+  const status = useStore(useReminderScheduler().store, (state) => state.status);
+  const sync = useSyncStatus();
+  if (status === "reported") return null;
+
+  if (!sync.isOnline) {
+    return (
+      <IconLabel
+        icon="cloud-offline-outline"
+        iconColor="gift"
+        label={t("notifications.email.offline")}
+      />
+    );
+  }
+  const isBlockedBySync = sync.status === "failed" && sync.syncedRevision === null;
+  if (status !== "report_failed" && !isBlockedBySync) return null;
+  return (
+    <IconLabel
+      icon="alert-circle-outline"
+      iconColor="gift"
+      label={t("notifications.email.failed")}
+    />
+  );
+}
+
+export function EmailSection(): ReactNode {
+  const { t } = useTranslation();
+  const { email_reminders: selectedMode } = useSettings();
+  const email = useSession((session) => session.email);
+  const saveSettings = useSaveSettings();
+  return (
+    <>
+      <SectionHeader title={t("notifications.email.title")} />
+      <ChoiceList
+        title={t("notifications.email.title")}
+        choices={EMAIL_REMINDER_MODES.map((mode) => ({
+          value: mode,
+          label: t(`labels.emailReminderMode.${mode}`),
+        }))}
+        selectedValue={selectedMode}
+        onSelect={(mode) => saveSettings({ email_reminders: mode })}
+      />
+      <View style={styles.footnotes}>
+        <ReportProblem />
+        {selectedMode !== "never" && (
+          <IconLabel icon="mail-outline" label={t("notifications.email.address", { email })} />
+        )}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  footnotes: { gap: SPACE.sm, paddingHorizontal: SPACE.xs, paddingTop: SPACE.md },
+});
