@@ -3,6 +3,7 @@ import { findChromiumPath } from "./e2e/support/chromium-path";
 import type { TestOptions } from "./e2e/support/fixtures";
 
 const SCREENSHOT_TESTS = { testDir: "e2e/screenshots", testMatch: "*.shots.ts" };
+const PHONE_INSETS = { top: 47, bottom: 34 };
 
 export default defineConfig<TestOptions>({
   fullyParallel: true,
@@ -37,12 +38,12 @@ export default defineConfig<TestOptions>({
     {
       name: "screenshots-dark",
       ...SCREENSHOT_TESTS,
-      use: { colorScheme: "dark", deviceScaleFactor: 2 },
+      use: { colorScheme: "dark", deviceScaleFactor: 2, safeAreaInsets: PHONE_INSETS },
     },
     {
       name: "screenshots-light",
       ...SCREENSHOT_TESTS,
-      use: { colorScheme: "light", deviceScaleFactor: 2 },
+      use: { colorScheme: "light", deviceScaleFactor: 2, safeAreaInsets: PHONE_INSETS },
     },
     {
       name: "screenshots-narrow",
@@ -53,7 +54,13 @@ export default defineConfig<TestOptions>({
         viewport: { width: 320, height: 568 },
         locale: "de-DE",
         sampleKind: "longest",
+        safeAreaInsets: { top: 20, bottom: 0 },
       },
+    },
+    {
+      name: "screenshots-large-text",
+      ...SCREENSHOT_TESTS,
+      use: { colorScheme: "light", locale: "de-DE", fontScale: 2, safeAreaInsets: PHONE_INSETS },
     },
   ],
 });

@@ -32,6 +32,10 @@ export interface TestOptions {
   /** The browser's local time, as `HH:MM`, at the start of the test. The clock then runs. */
   timeOfDay: string;
   sampleKind: "demo" | "longest";
+  /** The default of `LaunchOptions.fontScale` for `page`. */
+  fontScale: number;
+  /** The heights of the status bar and the home bar that `page` emulates. */
+  safeAreaInsets: { top: number; bottom: number } | null;
   /** Matches the console messages and exceptions that the test provokes on purpose. */
   expectedConsolePattern: RegExp | null;
 }
@@ -66,6 +70,8 @@ export const test = baseTest.extend<TestOptions & TestFixtures, WorkerFixtures>(
   today: ["2026-04-20", { option: true }],
   timeOfDay: ["08:00", { option: true }],
   sampleKind: ["demo", { option: true }],
+  fontScale: [1, { option: true }],
+  safeAreaInsets: [null, { option: true }],
   expectedConsolePattern: [null, { option: true }],
 
   stack: [
@@ -115,21 +121,29 @@ export const test = baseTest.extend<TestOptions & TestFixtures, WorkerFixtures>(
     await prepareContext(context);
     await use(context);
   },
+  page: async ({ page, context, safeAreaInsets }, use) => {
+    if (safeAreaInsets) {
+      const cdpSession = await context.newCDPSession(page);
+      await cdpSession.send("Emulation.setSafeAreaInsetsOverride", { insets: safeAreaInsets });
+    }
+    await use(page);
+  },
 
-  openApp: ({ page, stack, previewUrl, language, sampleRecords }, use) =>
+  openApp: ({ page, stack, previewUrl, fontScale, language, sampleRecords }, use) =>
     use(async (records = sampleRecords, options = {}) => {
       const settings = { ...records.settings, locale: language };
       const account = await createAccount(stack, { ...records, settings });
       // The app gets its own session, so that `account.api` acts as another phone would.
       await launchApp(page, {
+        fontScale,
         ...options,
         previewUrl,
         account: await signIn(stack, account.email),
       });
       return account;
     }),
-  openSignedOutApp: ({ page, previewUrl }, use) =>
-    use((options) => launchApp(page, { ...options, previewUrl })),
+  openSignedOutApp: ({ page, previewUrl, fontScale }, use) =>
+    use((options) => launchApp(page, { fontScale, ...options, previewUrl })),
   openSecondClient: async ({ browser, stack, previewUrl, prepareContext }, use) => {
     const contexts: BrowserContext[] = [];
     await use(async ({ email }, options = {}) => {
