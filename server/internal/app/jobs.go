@@ -3,6 +3,7 @@ package app
 import (
 	"context"
 	"fmt"
+	"runtime/debug"
 	"time"
 
 	"github.com/robfig/cron/v3"
@@ -26,7 +27,7 @@ func (a *App) startJobs(ctx context.Context) (stopJobs func(), err error) {
 	scheduler := cron.New(cron.WithLocation(time.UTC))
 	for _, job := range a.Jobs {
 		_, err := scheduler.AddFunc(job.Schedule, func() {
-			if err := job.Run(ctx); err != nil && ctx.Err() == nil {
+			if err := runJob(ctx, job); err != nil && ctx.Err() == nil {
 				a.Logger.ErrorContext(ctx, "job failed", "job", job.Name, "error", err)
 			}
 		})
@@ -40,4 +41,14 @@ func (a *App) startJobs(ctx context.Context) (stopJobs func(), err error) {
 		cancel()
 		<-scheduler.Stop().Done()
 	}, nil
+}
+
+// runJob converts a panic to an error. Every instance runs the same jobs, so a panic would end them all.
+func runJob(ctx context.Context, job Job) (err error) {
+	defer func() {
+		if value := recover(); value != nil {
+			err = fmt.Errorf("panic of type %T: %s", value, debug.Stack())
+		}
+	}()
+	return job.Run(ctx)
 }
