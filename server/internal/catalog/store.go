@@ -20,7 +20,7 @@ const upsertBatchSize = 1000
 // ImportProducts makes the products of reader the partner's only active ones, in one transaction.
 func ImportProducts(ctx context.Context, pool *pgxpool.Pool, reader *Reader) (deactivatedCount int64, err error) {
 	partner, importID := reader.options.Partner, uuid.New()
-	err = postgres.RunInTransaction(ctx, pool, func(queries *db.Queries) error {
+	err = postgres.RunInLongTransaction(ctx, pool, func(queries *db.Queries) error {
 		if err := queries.LockPartner(ctx, partner); err != nil {
 			return fmt.Errorf("lock partner: %w", err)
 		}

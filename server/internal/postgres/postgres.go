@@ -84,8 +84,17 @@ func applyMigrations(pool *pgxpool.Pool) (err error) {
 	return nil
 }
 
+// When an instance freezes or loses power, its connections stay open. Without the timeout, its
+// transactions would hold their users' locks until TCP keepalive fails, by default after two hours.
+var idleTimeoutOptions = pgx.TxOptions{BeginQuery: "BEGIN; SET LOCAL idle_in_transaction_session_timeout = '20s'"}
+
 // RunInTransaction commits if run returns nil, and rolls back otherwise.
 func RunInTransaction(ctx context.Context, pool *pgxpool.Pool, run func(*db.Queries) error) error {
+	return pgx.BeginTxFunc(ctx, pool, idleTimeoutOptions, func(tx pgx.Tx) error { return run(db.New(tx)) })
+}
+
+// RunInLongTransaction is RunInTransaction without the idle timeout, for run that waits on other input.
+func RunInLongTransaction(ctx context.Context, pool *pgxpool.Pool, run func(*db.Queries) error) error {
 	return pgx.BeginFunc(ctx, pool, func(tx pgx.Tx) error { return run(db.New(tx)) })
 }
 

@@ -7,6 +7,7 @@ import (
 	"sync"
 	"testing"
 
+	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgxpool"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
@@ -75,4 +76,16 @@ func TestOpenNamesTheVariableWhenTheServerIsUnreachable(t *testing.T) {
 	_, err := postgres.Open(t.Context(), "postgres:///dearday?host="+t.TempDir())
 
 	assert.ErrorContains(t, err, "connect to DATABASE_URL")
+}
+
+func TestTransactionHasAnIdleTimeout(t *testing.T) {
+	t.Parallel()
+	var actual string
+
+	err := pgx.BeginTxFunc(t.Context(), postgrestest.NewPool(t), postgres.IdleTimeoutOptions, func(tx pgx.Tx) error {
+		return tx.QueryRow(t.Context(), "SHOW idle_in_transaction_session_timeout").Scan(&actual)
+	})
+
+	require.NoError(t, err)
+	assert.Equal(t, "20s", actual)
 }

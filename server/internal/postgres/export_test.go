@@ -1,0 +1,4 @@
+package postgres
+
+// IdleTimeoutOptions lets a test run its own SQL in a transaction like those of RunInTransaction.
+var IdleTimeoutOptions = idleTimeoutOptions
