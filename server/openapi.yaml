@@ -128,7 +128,8 @@ paths:
         required: true
         content:
           application/json:
-            schema: { $ref: "#/components/schemas/Gift" }
+            # The server decodes the gift field by field, so that an error can name the field.
+            schema: { allOf: [{ $ref: "#/components/schemas/Gift" }], x-go-type: "map[string]json.RawMessage" }
       responses:
         "204": { description: This version of the gift or a newer one is stored. }
         default: { $ref: "#/components/responses/Error" }

@@ -1,12 +1,14 @@
 package datasync_test
 
 import (
+	"encoding/json"
 	"net/http"
 	"testing"
 	"time"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"dearday/server/internal/api"
 	"dearday/server/internal/apitest"
@@ -53,4 +55,28 @@ func TestSaveGiftNamesAMissingField(t *testing.T) {
 
 	actual := apitest.RequireError(t, http.StatusBadRequest, api.ErrorCodeInvalidField, response)
 	assert.Equal(t, new("contact_id"), actual.Field)
+}
+
+func TestSaveGiftNamesAMalformedField(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	malformedValues := fields{
+		"contact_id":      "not a UUID",
+		"occurrence_date": "2027-02-30",
+		"created_at":      "yesterday",
+		"price_cents":     "19,99",
+		"title":           nil,
+	}
+	for expected, value := range malformedValues {
+		t.Run(expected, func(t *testing.T) {
+			var gift fields
+			require.NoError(t, json.Unmarshal(encodeJSON(t, apitest.BuildGift(f.contact.ID)), &gift))
+			gift[expected] = value
+
+			response := f.client.Send(http.MethodPost, "/gifts", gift)
+
+			actual := apitest.RequireError(t, http.StatusBadRequest, api.ErrorCodeInvalidField, response)
+			assert.Equal(t, &expected, actual.Field)
+		})
+	}
 }

@@ -60,8 +60,12 @@ func (s *Service) PushChanges(ctx context.Context, session auth.Session, request
 	return response, err
 }
 
-// SaveGift stores gift unless a newer version, or the deletion of its contact, supersedes it.
-func (s *Service) SaveGift(ctx context.Context, userID uuid.UUID, gift api.Gift) error {
+// SaveGift stores the gift in body unless a newer version, or the deletion of its contact, supersedes it.
+func (s *Service) SaveGift(ctx context.Context, userID uuid.UUID, body api.SaveGiftJSONRequestBody) error {
+	gift, err := decodeRecord[api.Gift](jsonObject(body))
+	if err != nil {
+		return err
+	}
 	return s.runWithUserLock(ctx, userID, func(queries *db.Queries, revision int64) error {
 		return applySingleChange(ctx, queries, userID, revision, newValidatedChange(gift, s.Now()))
 	})
@@ -97,13 +101,14 @@ func applyChanges(ctx context.Context, queries *db.Queries, userID uuid.UUID, re
 		return appliedBatch{}, err
 	}
 	resolver := resolver{versions: versions, revision: revision, writes: newWriteBatch(userID)}
-	if slices.ContainsFunc(changes, resolver.isCreation) {
+	if slices.ContainsFunc(changes, resolver.isSubjectToLimits) {
 		counts, err := queries.CountRecords(ctx, userID)
 		if err != nil {
 			return appliedBatch{}, fmt.Errorf("count records: %w", err)
 		}
 		resolver.contactCount = counts.ContactCount
 		resolver.recordCount = counts.ContactCount + counts.ChildCount
+		resolver.keyCount = resolver.recordCount + counts.TombstoneCount
 	}
 
 	outcomes := make([]outcome, len(changes))

@@ -8,6 +8,9 @@ import (
 const (
 	maxContactCount = 2000
 	maxRecordCount  = 30_000
+	// maxKeyCount bounds records and tombstones together. Deleting a stored record adds no key, so
+	// it is never refused. Pruning tombstones instead would let an offline phone undo a deletion.
+	maxKeyCount = 200_000
 )
 
 // outcome is the decision on one change. The zero value means that the change is applied.
@@ -22,14 +25,25 @@ type outcome struct {
 type resolver struct {
 	versions versionMap
 	revision int64
-	// The counts are read only for a request that creates records.
+	// The counts are read only for a request that can raise one of them.
 	contactCount int
 	recordCount  int
+	keyCount     int
 	writes       writeBatch
 }
 
 func (r *resolver) isCreation(change change) bool {
 	return change.err == nil && !change.isDeletion && !r.versions.hasRecord(change.key)
+}
+
+// hasNewKey reports whether neither a record nor a tombstone is stored under the key of change.
+func (r *resolver) hasNewKey(change change) bool {
+	_, found := r.versions.findVersion(change.key)
+	return change.err == nil && !found
+}
+
+func (r *resolver) isSubjectToLimits(change change) bool {
+	return r.isCreation(change) || r.hasNewKey(change)
 }
 
 func (r *resolver) resolveChange(change change) outcome {
@@ -70,6 +84,8 @@ func (r *resolver) isSuperseded(change change) bool {
 
 func (r *resolver) checkLimits(change change) error {
 	switch {
+	case r.hasNewKey(change) && r.keyCount >= maxKeyCount:
+		return apierror.NewLimitExceeded("records_and_tombstones", maxKeyCount)
 	case !r.isCreation(change):
 		return nil
 	case change.key.recordType == typeContact && r.contactCount >= maxContactCount:
@@ -82,6 +98,9 @@ func (r *resolver) checkLimits(change change) error {
 }
 
 func (r *resolver) applyChange(change change) {
+	if r.hasNewKey(change) {
+		r.keyCount++
+	}
 	if r.isCreation(change) {
 		r.adjustCounts(change.key.recordType, 1)
 	} else if change.isDeletion && r.versions.hasRecord(change.key) {

@@ -65,4 +65,5 @@ SELECT
     ((SELECT count(*) FROM occasions WHERE occasions.user_id = @user_id)
         + (SELECT count(*) FROM notes WHERE notes.user_id = @user_id)
         + (SELECT count(*) FROM gifts WHERE gifts.user_id = @user_id)
-        + (SELECT count(*) FROM reminder_overrides WHERE reminder_overrides.user_id = @user_id))::integer AS child_count;
+        + (SELECT count(*) FROM reminder_overrides WHERE reminder_overrides.user_id = @user_id))::integer AS child_count,
+    (SELECT count(*) FROM tombstones WHERE tombstones.user_id = @user_id)::integer AS tombstone_count;
