@@ -11,7 +11,7 @@ export const contactDetail: Translations["contactDetail"] = {
     emptyTitle: "Noch keine Anlässe",
     emptyMessage: "Trag den Geburtstag oder einen anderen wichtigen Tag ein.",
     yearly: "Jährlich",
-    yearlySince: "Jährlich seit {{year}}",
+    yearlySince: "Seit {{year}}",
     yearlyFrom: "Jährlich ab {{year}}",
     once: "Einmalig {{year}}",
     passed: "War im Jahr {{year}}",

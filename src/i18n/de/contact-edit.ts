@@ -10,8 +10,8 @@ export const contactEdit: Translations["contactEdit"] = {
   callFrequency: "An Anrufe erinnern",
   date: { monthDay: "Tag und Monat", year: "Jahr", optionalYear: "Jahr (optional)" },
   deleted: {
-    title: "Dieser Kontakt wurde auf einem anderen Handy gelöscht",
-    message: "Deine Eingaben sind noch da. Du kannst sie als neuen Kontakt speichern.",
+    title: "Auf einem anderen Handy gelöscht",
+    message: "Den Kontakt gibt es nicht mehr. Die Angaben unten kannst du neu speichern.",
     saveAsNew: "Als neuen Kontakt speichern",
   },
   phone: {

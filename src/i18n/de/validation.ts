@@ -42,7 +42,7 @@ export const validation: Translations["validation"] = {
   countryTooLong: formatTooLong(MAX_ADDRESS_LENGTHS.country),
   dateRequired: "Wähle Tag und Monat.",
   dateImpossible: "Diesen Tag gibt es in dem Monat nicht.",
-  birthDateInFuture: "Das Datum liegt in der Zukunft. Du kannst das Jahr leer lassen.",
+  birthDateInFuture: "Das Datum liegt in der Zukunft. Das Jahr darf leer bleiben.",
   yearRequired: "Gib das Jahr ein oder wiederhole den Anlass jährlich.",
   yearNotFourDigits: "Gib das Jahr vierstellig ein, zum Beispiel 1990.",
   yearTooEarly: `Gib ein Jahr ab ${MIN_YEAR} ein.`,

@@ -7,9 +7,9 @@ export const contactDetail = {
     title: "Occasions",
     add: "Add occasion",
     emptyTitle: "No occasions yet",
-    emptyMessage: "Add a birthday or another day that matters.",
+    emptyMessage: "Add a birthday or another big day.",
     yearly: "Yearly",
-    yearlySince: "Yearly since {{year}}",
+    yearlySince: "Since {{year}}",
     yearlyFrom: "Yearly from {{year}}",
     once: "Once, in {{year}}",
     passed: "Took place in {{year}}",
@@ -52,7 +52,7 @@ export const contactDetail = {
     action: "Pause reminders",
     title: "Pause reminders for {{name}}?",
     message:
-      "Dearday will stay quiet about their dates, gifts and calls. Your notes and everything else stay here, for as long as you like.",
+      "Dearday will stay quiet about occasions, gifts and calls for this person. Your notes and everything else stay here, for as long as you like.",
     done: "Reminders for {{name}} are paused",
   },
   paused: {

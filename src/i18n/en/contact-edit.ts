@@ -8,8 +8,8 @@ export const contactEdit = {
   callFrequency: "Remind me to call",
   date: { monthDay: "Day and month", year: "Year", optionalYear: "Year (optional)" },
   deleted: {
-    title: "This contact was deleted on another phone",
-    message: "What you see below is still here. You can save it as a new contact.",
+    title: "Deleted on another phone",
+    message: "This contact is gone, but you can save the details below as a new one.",
     saveAsNew: "Save as new contact",
   },
   phone: {

@@ -41,7 +41,7 @@ export const validation = {
   countryTooLong: formatTooLong(MAX_ADDRESS_LENGTHS.country),
   dateRequired: "Choose a day and month.",
   dateImpossible: "That month doesn’t have this day.",
-  birthDateInFuture: "That date is in the future. You can leave the year empty.",
+  birthDateInFuture: "That date is in the future. The year is optional.",
   yearRequired: "Enter the year, or let the occasion repeat yearly.",
   yearNotFourDigits: "Enter the year with four digits, like 1990.",
   yearTooEarly: `Enter a year from ${MIN_YEAR} on.`,

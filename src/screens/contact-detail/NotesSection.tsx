@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { IconCircle } from "@/components/ui/IconCircle";
 import { ListRow } from "@/components/ui/ListRow";
 import { useFormats } from "@/hooks/use-formats";
 import { useRecords } from "@/hooks/use-records";
 import { useSheet } from "@/hooks/use-sheet";
 import { getLocalDate } from "@/logic/dates";
+import { listContactNotes } from "@/logic/notes";
 import type { Contact, Note } from "@/logic/records";
 import { NoteSheet } from "./NoteSheet";
 import { RecordSection } from "./RecordSection";
@@ -17,15 +17,12 @@ export function NotesSection({ contact }: { contact: Contact }): ReactNode {
   const { formatFullDate } = useFormats();
   const { notes, settings } = useRecords();
   const sheet = useSheet<Note | null>();
-  const contactNotes = notes
-    .filter((note) => note.contact_id === contact.id)
-    .sort((first, second) => Date.parse(second.created_at) - Date.parse(first.created_at));
   return (
     <>
       <RecordSection
         title={t("contactDetail.notes.title")}
         addLabel={t("contactDetail.notes.add")}
-        items={contactNotes}
+        items={listContactNotes(notes, contact.id)}
         getKey={(note) => note.id}
         renderRow={(note) => (
           <ListRow
@@ -38,7 +35,7 @@ export function NotesSection({ contact }: { contact: Contact }): ReactNode {
         )}
         emptyRow={
           <ListRow
-            leading={<IconCircle icon="document-text-outline" />}
+            icon="document-text-outline"
             title={t("contactDetail.notes.emptyTitle")}
             subtitle={contact.reminders_paused ? undefined : t("contactDetail.notes.emptyMessage")}
             onPress={() => sheet.openSheet(null)}

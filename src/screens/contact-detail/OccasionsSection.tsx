@@ -1,6 +1,5 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { IconCircle } from "@/components/ui/IconCircle";
 import { ListRow } from "@/components/ui/ListRow";
 import { useRecords } from "@/hooks/use-records";
 import { useSheet } from "@/hooks/use-sheet";
@@ -31,7 +30,7 @@ export function OccasionsSection({ contact }: { contact: Contact }): ReactNode {
         )}
         emptyRow={
           <ListRow
-            leading={<IconCircle icon="calendar-outline" />}
+            icon="calendar-outline"
             title={t("contactDetail.occasions.emptyTitle")}
             subtitle={isPaused ? undefined : t("contactDetail.occasions.emptyMessage")}
             onPress={() => sheet.openSheet(null)}

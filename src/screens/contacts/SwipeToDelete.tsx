@@ -66,12 +66,13 @@ export function SwipeToDelete({
 }
 
 const styles = StyleSheet.create({
+  // About as wide as the avatar that it displaces, so the name stays readable.
   deleteButton: {
     flex: 1,
     alignItems: "center",
     justifyContent: "center",
     gap: 2,
-    minWidth: 96,
-    paddingHorizontal: SPACE.md,
+    minWidth: 64,
+    paddingHorizontal: SPACE.xs,
   },
 });
