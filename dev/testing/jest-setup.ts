@@ -21,6 +21,7 @@ jest.mock("@react-native-community/datetimepicker", () => ({
 jest.mock("react-native-reanimated", () => ({
   ...require("react-native-reanimated/mock"),
   useReducedMotion: jest.fn(() => true),
+  LayoutAnimationConfig: ({ children }) => children,
 }));
 
 // The preset reports no usable version, which makes the drawer load a deprecated module.
