@@ -28,6 +28,11 @@ const OVERFLOW_CASES = [
     style: "width: 50px; overflow-x: auto",
     expected: [],
   },
+  {
+    name: "accepts a row that is swiped to the left",
+    style: "transform: translateX(-64px)",
+    expected: [],
+  },
 ];
 
 for (const { name, style, expected } of OVERFLOW_CASES) {

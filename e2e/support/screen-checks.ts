@@ -26,7 +26,7 @@ export async function findAccessibilityViolations(page: Page): Promise<string[]>
 
 /**
  * Describes each text or control that crosses a side of the viewport, and each text that is wider
- * than its box. Horizontal scroll views and text that ends in an ellipsis overflow by design.
+ * than its box. Horizontal scroll views, swiped rows and text with an ellipsis overflow by design.
  */
 export function findHorizontalOverflow(page: Page): Promise<string[]> {
   return page.evaluate(() => {
@@ -52,9 +52,15 @@ export function findHorizontalOverflow(page: Page): Promise<string[]> {
       if (!element) {
         return false;
       }
-      const { overflowX, textOverflow } = getComputedStyle(element);
+      const { overflowX, textOverflow, transform } = getComputedStyle(element);
       const isScrollable = overflowX === "auto" || overflowX === "scroll";
-      return isScrollable || textOverflow === "ellipsis" || allowsOverflow(element.parentElement);
+      const isSwipedLeft = new DOMMatrix(transform).e < 0;
+      return (
+        isScrollable ||
+        isSwipedLeft ||
+        textOverflow === "ellipsis" ||
+        allowsOverflow(element.parentElement)
+      );
     }
 
     function isOverflowing(element: Element): boolean {
