@@ -5,11 +5,12 @@ import { BottomSheet, type SheetVisibility } from "./BottomSheet";
 import { Button } from "./Button";
 import { DiscardSheet } from "./DiscardSheet";
 import { IconButton } from "./IconButton";
+import type { SheetContent } from "./SheetPanel";
 import { WrappingRow } from "./WrappingRow";
 
-interface EditorSheetProps extends SheetVisibility {
-  title: string;
-  message?: string;
+interface EditorSheetProps
+  extends SheetVisibility,
+    Pick<SheetContent, "title" | "message" | "scrollRef"> {
   /** When true, closing the sheet asks first. */
   isDirty: boolean;
   saveLabel?: string;

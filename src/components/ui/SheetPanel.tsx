@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect } from "react";
+import { type ReactNode, type Ref, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
@@ -23,6 +23,7 @@ export interface SheetContent {
   footer?: ReactNode;
   /** Gives the sheet its full height and leaves scrolling to a list among the children. */
   hasOwnList?: boolean;
+  scrollRef?: Ref<ScrollView>;
 }
 
 interface SheetPanelProps extends SheetContent {
@@ -42,6 +43,7 @@ export function SheetPanel({
   children,
   footer,
   hasOwnList = false,
+  scrollRef,
 }: SheetPanelProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -117,6 +119,7 @@ export function SheetPanel({
             <View style={[styles.fill, styles.section]}>{body}</View>
           ) : (
             <ScrollView
+              ref={scrollRef}
               tabIndex={0}
               keyboardShouldPersistTaps="handled"
               alwaysBounceVertical={false}

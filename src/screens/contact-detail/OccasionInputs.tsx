@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { useController, useFormContext } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { type LayoutChangeEvent, View } from "react-native";
 import { DateField } from "@/components/DateField";
 import { LeadDaysInput } from "@/components/LeadDaysInput";
 import { Card } from "@/components/ui/Card";
@@ -12,7 +13,12 @@ import { WrappingRow } from "@/components/ui/WrappingRow";
 import type { OccasionFormValues } from "@/logic/form-schemas";
 import type { OccasionKind } from "@/logic/records";
 
-export function OccasionInputs({ kinds }: { kinds: readonly OccasionKind[] }): ReactNode {
+interface OccasionInputsProps {
+  kinds: readonly OccasionKind[];
+  onDateLayout: (event: LayoutChangeEvent) => void;
+}
+
+export function OccasionInputs({ kinds, onDateLayout }: OccasionInputsProps): ReactNode {
   const { t } = useTranslation();
   const { control } = useFormContext<OccasionFormValues>();
   const { field: kind } = useController({
@@ -65,10 +71,12 @@ export function OccasionInputs({ kinds }: { kinds: readonly OccasionKind[] }): R
           />
         </Card>
       )}
-      <DateField
-        label={t("contactDetail.occasionFields.date")}
-        kind={isBirthday ? "birth" : recurrence}
-      />
+      <View onLayout={onDateLayout}>
+        <DateField
+          label={t("contactDetail.occasionFields.date")}
+          kind={isBirthday ? "birth" : recurrence}
+        />
+      </View>
       <Field label={t("contactDetail.occasionFields.giftAlert")}>
         <LeadDaysInput leadDays={Number(leadDays.value)} onChange={leadDays.onChange} />
       </Field>

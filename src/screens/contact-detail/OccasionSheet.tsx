@@ -1,7 +1,8 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { type ReactNode, useState } from "react";
-import { FormProvider, useForm } from "react-hook-form";
+import { type ReactNode, useRef, useState } from "react";
+import { type FieldErrors, FormProvider, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import type { ScrollView } from "react-native";
 import type { SheetVisibility } from "@/components/ui/BottomSheet";
 import { EditorSheet } from "@/components/ui/EditorSheet";
 import { useRecords } from "@/hooks/use-records";
@@ -36,6 +37,8 @@ export function OccasionSheet({
   const records = useRecords();
   const today = useToday();
   const saveEdits = useSaveEdits();
+  const scrollRef = useRef<ScrollView>(null);
+  const dateOffset = useRef(0);
   // One id per opening, so that a double tap cannot create two occasions.
   const [newOccasionId] = useState(useServices().generateId);
   const form = useForm({
@@ -57,6 +60,11 @@ export function OccasionSheet({
     if (saveEdits(buildSaveOccasionEdits(contact, buildOccasion(fields), records))) onClose();
   }
 
+  // An invalid title receives the focus, which scrolls to it. The date's button cannot be focused.
+  function scrollToDateError(errors: FieldErrors): void {
+    if (!errors.title) scrollRef.current?.scrollTo({ y: dateOffset.current });
+  }
+
   function deleteOccasion(occasionId: string): void {
     onClose();
     saveEdits(buildDeleteOccasionEdits(contact, occasionId), {
@@ -73,10 +81,16 @@ export function OccasionSheet({
           occasion ? "contactDetail.occasions.editTitle" : "contactDetail.occasions.newTitle",
         )}
         isDirty={form.formState.isDirty}
-        onSave={form.handleSubmit(saveOccasion)}
+        scrollRef={scrollRef}
+        onSave={form.handleSubmit(saveOccasion, scrollToDateError)}
         onDelete={occasion ? () => deleteOccasion(occasion.id) : undefined}
       >
-        <OccasionInputs kinds={getSelectableOccasionKinds(contact, occasion)} />
+        <OccasionInputs
+          kinds={getSelectableOccasionKinds(contact, occasion)}
+          onDateLayout={(event) => {
+            dateOffset.current = event.nativeEvent.layout.y;
+          }}
+        />
       </EditorSheet>
     </FormProvider>
   );

@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
-import Animated, { FadeIn, LinearTransition } from "react-native-reanimated";
+import { StyleSheet } from "react-native";
+import Animated, { FadeIn, LayoutAnimationConfig, LinearTransition } from "react-native-reanimated";
 import { Card, CardSegment } from "@/components/ui/Card";
 import { LinkButton } from "@/components/ui/LinkButton";
 import { SectionHeader } from "@/components/ui/SectionHeader";
@@ -41,7 +41,7 @@ export function RecordSection<TItem>({
         action={<LinkButton label={t("common.add")} aria-label={addLabel} onPress={onAdd} />}
       />
       {items.length === 0 && <Card>{emptyRow}</Card>}
-      <View>
+      <LayoutAnimationConfig skipEntering>
         {visibleItems.map((item, index) => (
           <Animated.View
             key={getKey(item)}
@@ -53,7 +53,7 @@ export function RecordSection<TItem>({
             </CardSegment>
           </Animated.View>
         ))}
-      </View>
+      </LayoutAnimationConfig>
       {items.length > maxRowCount && (
         <LinkButton
           icon="chevron-down"
