@@ -17,7 +17,6 @@ export const product: Translations["product"] = {
     addHint: "Wir kopieren sie zum Einfügen an der Kasse",
     missingTitle: "Noch keine Adresse für {{name}}",
     missingMessage: "Einmal eingetragen, kannst du sie bei jedem Geschenk einfach einfügen.",
-    removed: "Adresse entfernt",
     skip: "Ohne Adresse weiter",
   },
   shopUnavailable: "Shop nicht erreichbar – versuche es später",

@@ -15,7 +15,6 @@ export const product = {
     addHint: "We’ll copy it for you to paste at checkout",
     missingTitle: "No address for {{name}} yet",
     missingMessage: "Add it once, and it’s ready to paste every time you send a gift.",
-    removed: "Address removed",
     skip: "Continue without an address",
   },
   shopUnavailable: "Shop unavailable — try later",

@@ -25,7 +25,7 @@ export function ContactAddressSheet({
   function saveAddress(address: Address | null): void {
     const updatedContact = { ...contact, address };
     const isRemoved = address === null && contact.address !== null;
-    const undoMessage = isRemoved ? t("product.address.removed") : undefined;
+    const undoMessage = isRemoved ? t("contactDetail.details.addressRemoved") : undefined;
     if (saveEdits(buildSaveContactEdits(updatedContact, records), { undoMessage })) {
       onSaved?.(updatedContact);
     }
