@@ -2,6 +2,7 @@ import { DefaultTheme, NavigationContainer, type Theme } from "@react-navigation
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactNode } from "react";
 import { useReducedMotion } from "react-native-reanimated";
+import { OrderPrompt } from "@/components/gifts/OrderPrompt";
 import { useSession } from "@/hooks/use-session";
 import { AddressBookImportScreen } from "@/screens/address-book-import/AddressBookImportScreen";
 import { CodeEntryScreen } from "@/screens/code-entry/CodeEntryScreen";
@@ -65,6 +66,7 @@ export function AppNavigator(): ReactNode {
           navigationKey={String(isSignedIn)}
         />
       </Stack.Navigator>
+      {isSignedIn && <OrderPrompt />}
     </NavigationContainer>
   );
 }

@@ -3,7 +3,6 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions } from "react-native";
 import { CallLogPrompt } from "@/components/calls/CallLogPrompt";
-import { OrderPrompt } from "@/components/gifts/OrderPrompt";
 import { useSettings } from "@/hooks/use-records";
 import { ContactsScreen } from "@/screens/contacts/ContactsScreen";
 import { GiftIdeasScreen } from "@/screens/gift-ideas/GiftIdeasScreen";
@@ -46,7 +45,6 @@ export function HomeNavigator(): ReactNode {
       </Drawer.Navigator>
       <NotificationRouter />
       <PermissionPrompt />
-      <OrderPrompt />
       <CallLogPrompt />
     </>
   );
