@@ -12,7 +12,7 @@ export const product = {
   address: {
     copyHint: "Copied for you to paste at checkout",
     add: "Add a delivery address",
-    addHint: "We’ll copy it for you to paste at checkout",
+    addHint: "So it’s ready to paste at checkout",
     missingTitle: "No address for {{name}} yet",
     missingMessage: "Add it once, and it’s ready to paste every time you send a gift.",
     skip: "Continue without an address",

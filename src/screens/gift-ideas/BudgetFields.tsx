@@ -1,14 +1,16 @@
 import type { ReactNode } from "react";
-import { useWatch } from "react-hook-form";
+import { useFormState, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Chip } from "@/components/ui/Chip";
+import { Field } from "@/components/ui/Field";
 import { FormTextField } from "@/components/ui/FormTextField";
 import { WrappingRow } from "@/components/ui/WrappingRow";
 import { useFormats } from "@/hooks/use-formats";
 import { useIsNarrowLayout } from "@/hooks/use-is-narrow-layout";
 import { BUDGET_PRESETS, type Budget, isSameBudget, UNLIMITED_BUDGET } from "@/logic/gift-search";
 import { budgetSchema } from "@/logic/number-schemas";
+import { translateError } from "@/logic/validation";
 import { SPACE } from "@/theme/metrics";
 import { type FilterForm, getBudgetValues } from "./filter-form";
 import { useBudgetLabel } from "./use-budget-label";
@@ -19,6 +21,8 @@ export function BudgetFields({ form }: { form: FilterForm }): ReactNode {
   const getBudgetLabel = useBudgetLabel();
   const isNarrow = useIsNarrowLayout();
   const { control } = form;
+  // Shown below both fields, because one column is too narrow for a message.
+  const { min: minError, max: maxError } = useFormState({ control }).errors.budget ?? {};
   const { data: budget } = budgetSchema.safeParse(useWatch({ control, name: "budget" }));
 
   function selectPreset(preset: Budget): void {
@@ -27,8 +31,11 @@ export function BudgetFields({ form }: { form: FilterForm }): ReactNode {
   }
 
   return (
-    <>
-      <WrappingRow role="radiogroup" aria-label={t("giftIdeas.filters.budget")}>
+    <Field
+      label={t("giftIdeas.filters.priceRange")}
+      error={translateError(t, (minError ?? maxError)?.message)}
+    >
+      <WrappingRow role="radiogroup" aria-label={t("giftIdeas.filters.priceRange")}>
         {BUDGET_PRESETS.map((preset) => (
           <Chip
             key={getBudgetLabel(preset)}
@@ -44,6 +51,8 @@ export function BudgetFields({ form }: { form: FilterForm }): ReactNode {
           <FormTextField
             control={control}
             name="budget.min"
+            error={undefined}
+            isInvalid={Boolean(minError)}
             label={t("giftIdeas.filters.min")}
             placeholder={formats.formatAmount(UNLIMITED_BUDGET.minCents)}
             inputMode="decimal"
@@ -58,6 +67,8 @@ export function BudgetFields({ form }: { form: FilterForm }): ReactNode {
           <FormTextField
             control={control}
             name="budget.max"
+            error={undefined}
+            isInvalid={Boolean(maxError)}
             label={t("giftIdeas.filters.max")}
             placeholder={formats.formatAmount(UNLIMITED_BUDGET.maxCents)}
             inputMode="decimal"
@@ -65,12 +76,12 @@ export function BudgetFields({ form }: { form: FilterForm }): ReactNode {
           />
         </View>
       </View>
-    </>
+    </Field>
   );
 }
 
 const styles = StyleSheet.create({
-  range: { gap: SPACE.md },
+  range: { gap: SPACE.md, marginTop: SPACE.sm },
   row: { flexDirection: "row" },
   column: { flex: 1 },
 });

@@ -59,7 +59,7 @@ const styles = StyleSheet.create({
   button: {
     alignItems: "center",
     justifyContent: "center",
-    paddingHorizontal: SPACE.lg,
+    paddingHorizontal: SPACE.md,
     borderLeftWidth: 1,
   },
 });

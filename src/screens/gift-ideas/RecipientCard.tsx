@@ -58,7 +58,7 @@ export function RecipientCard({ recipient, onPress }: RecipientCardProps): React
   return (
     <Card style={styles.card}>
       <ListRow
-        leading={!isNarrow && <ContactAvatar contact={contact} />}
+        leading={!isNarrow && <ContactAvatar contact={contact} size={40} />}
         title={
           age === null
             ? t("giftIdeas.recipient.name", { name })
@@ -83,5 +83,5 @@ export function RecipientCard({ recipient, onPress }: RecipientCardProps): React
 
 const styles = StyleSheet.create({
   card: { flexDirection: "row" },
-  row: { flex: 1, paddingHorizontal: SPACE.md },
+  row: { flex: 1, gap: SPACE.sm, paddingLeft: SPACE.md, paddingRight: SPACE.sm },
 });
