@@ -66,7 +66,7 @@ export async function startApiServer(options: ApiServerOptions): Promise<ApiServ
   };
 }
 
-function buildEnvironment(address: string, options: ApiServerOptions): NodeJS.ProcessEnv {
+export function buildEnvironment(address: string, options: ApiServerOptions): NodeJS.ProcessEnv {
   const databaseUrl = new URL(options.databaseUrl);
   databaseUrl.searchParams.set("pool_max_conns", String(POOL_SIZE));
   return {

@@ -56,6 +56,7 @@ export async function startMailSink(): Promise<MailSink> {
     // smtp-server would offer STARTTLS with a certificate that the Go server does not trust.
     disabledCommands: ["STARTTLS", "AUTH"],
     disableReverseLookup: true,
+    greetingDelay: 0,
     closeTimeout: 1,
     onData: (stream, session, callback) => {
       simpleParser(stream).then((mail) => {
