@@ -37,6 +37,8 @@ export const sync: Translations["sync"] = {
       "In dein Konto passen bis zu {{limit}} Kontakte. Lösche einen und versuche es noch einmal.",
     recordLimit:
       "In dein Konto passen bis zu {{limit}} Einträge. Lösche alte Notizen oder Geschenke und versuche es noch einmal.",
+    lifetimeLimit:
+      "Dein Konto hat {{limit}} Einträge erreicht, gelöschte mitgezählt. Bitte schick uns in den Einstellungen ein Feedback.",
     contactMissing: "Der zugehörige Kontakt ist nicht in deinem Konto gespeichert.",
     clock: "Die Uhr dieses Handys geht vor. Prüfe Datum und Uhrzeit und versuche es noch einmal.",
     timeZone:

@@ -34,6 +34,8 @@ export const sync = {
     contactLimit: "Your account holds up to {{limit}} contacts. Delete one, then try again.",
     recordLimit:
       "Your account holds up to {{limit}} entries. Delete some old notes or gifts, then try again.",
+    lifetimeLimit:
+      "Your account has reached {{limit}} entries, counting deleted ones. Please send us feedback from Settings.",
     contactMissing: "Its contact hasn’t been saved to your account.",
     clock: "This phone’s clock is ahead. Check its date and time, then try again.",
     timeZone: "We don’t know this phone’s time zone. Choose a nearby one in the phone’s settings.",

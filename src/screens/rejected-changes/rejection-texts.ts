@@ -28,6 +28,12 @@ const CAUSES_BY_FIELD: Record<string, FieldCause> = {
   price_cents: "price",
 };
 
+const CAUSES_BY_LIMIT: Record<string, "contactLimit" | "recordLimit" | "lifetimeLimit"> = {
+  contacts: "contactLimit",
+  records: "recordLimit",
+  records_and_tombstones: "lifetimeLimit",
+};
+
 /** Returns undefined when editing the record cannot resolve the rejection. */
 export function findFieldCause({ code, field = "" }: RejectedChange): FieldCause | undefined {
   const [topLevelField = ""] = field.split(".");
@@ -38,9 +44,9 @@ export function getCauseText(t: TFunction, formats: Formats, rejection: Rejected
   const { code, field, limit } = rejection;
   const fieldCause = findFieldCause(rejection);
   if (fieldCause) return t(`sync.invalid.${fieldCause}`);
-  if (limit !== undefined) {
-    const key = field === "contacts" ? "sync.causes.contactLimit" : "sync.causes.recordLimit";
-    return t(key, { limit: formats.formatNumber(limit) });
+  const limitCause = CAUSES_BY_LIMIT[field ?? ""];
+  if (limitCause && limit !== undefined) {
+    return t(`sync.causes.${limitCause}`, { limit: formats.formatNumber(limit) });
   }
   if (code === "contact_missing") return t("sync.causes.contactMissing");
   if (code === "clock_skew") return t("sync.causes.clock");
