@@ -1,4 +1,4 @@
-import { MAX_CHANGES_PER_REQUEST } from "@/logic/limits";
+import { MAX_CHANGES_PER_REQUEST, MAX_CLOCK_SKEW_MS } from "@/logic/limits";
 import type { Change, Gift } from "@/logic/records";
 import type { Schemas } from "@/services/api/api";
 import type { ErrorCode } from "@/services/api/api-error";
@@ -14,7 +14,6 @@ import { type MemoryAccount, type MemorySession, storeChange } from "./memory-st
 import { findInvalidField } from "./record-validation";
 
 const REVISIONS_PER_PAGE = 2000;
-const MAX_CLOCK_SKEW_MS = 5 * 60_000;
 
 export function pullChanges(
   session: MemorySession,

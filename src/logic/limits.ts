@@ -17,3 +17,4 @@ export const MAX_RECORD_COUNT = 30_000;
 export const MAX_CHANGES_PER_REQUEST = 200;
 export const MAX_SCHEDULED_REMINDER_COUNT = 10_000;
 export const MAX_REQUEST_BODY_BYTES = 4 * 1024 * 1024;
+export const MAX_CLOCK_SKEW_MS = 5 * 60_000;

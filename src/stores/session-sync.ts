@@ -32,6 +32,7 @@ export function startSessionSync(options: SessionSyncOptions): SyncClient {
     replica,
     flushStorage,
     clock: services.clock,
+    hasStorageFailed: () => conditions.getState().hasStorageFailed,
     onTokenRenewed: account.setToken,
     onPullCompleted: () => updateTimeZone(options),
     onSuccess: () => conditions.setState({ hasSyncFailed: false }),
@@ -57,6 +58,8 @@ export function startSessionSync(options: SessionSyncOptions): SyncClient {
     stopLiveUpdates = startLiveUpdates(services, {
       getToken: account.getToken,
       onRevision: handleRevision,
+      // After a database restore, an equal revision number can stand for different records.
+      onReconnected: syncClient.requestSync,
       // Only an HTTP response tells a deleted account from an expired session.
       onUnauthorized: syncClient.requestSync,
     });

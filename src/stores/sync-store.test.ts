@@ -1,5 +1,5 @@
 import { buildContact, buildNote } from "@dev/builders";
-import { createTestAccount } from "@dev/testing/test-account";
+import { createTestAccount, TEST_EMAIL } from "@dev/testing/test-account";
 import { describe, expect, it } from "vitest";
 
 const contact = buildContact();
@@ -112,6 +112,36 @@ describe("rejected changes", () => {
       status: "failed",
       rejectedChanges: [{ code: "invalid_field", field: "name", change: { type: "contact" } }],
     });
+  });
+
+  it("survive a restart when their error code is unknown to the app", async () => {
+    const { server, signInPhone } = createTestAccount();
+    const phone = await signInPhone();
+    phone.services.fetch = async (request) => {
+      const json = await (await server.fetch(request)).text();
+      return new Response(json.replaceAll("invalid_field", "newer_code"));
+    };
+    phone.applyEdits(invalidEdit);
+    await phone.syncNow();
+
+    const restartedPhone = await phone.restart();
+
+    expect(restartedPhone.getRecords().contacts).toHaveLength(1);
+  });
+
+  it("do not keep a stored contact's new note out of a full upload", async () => {
+    const account = createTestAccount({ contacts: [contact] });
+    const phone = await account.signInPhone();
+    account.server.revokeSessions(TEST_EMAIL);
+    phone.applyEdits(invalidEdit, noteEdit);
+    phone.applyEdits(
+      ...Array.from({ length: 200 }, () => ({ type: "contact", record: buildContact() })),
+    );
+    await phone.syncNow();
+
+    await phone.signIn(TEST_EMAIL);
+
+    expect(account.getStored().notes).toHaveLength(1);
   });
 
   it("do not include the valid children of a rejected contact", async () => {

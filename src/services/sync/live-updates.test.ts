@@ -10,7 +10,12 @@ function startWithFakeSockets() {
     sockets.push(socket);
     return socket;
   }
-  const options = { getToken: () => "token", onRevision: vi.fn(), onUnauthorized: vi.fn() };
+  const options = {
+    getToken: () => "token",
+    onRevision: vi.fn(),
+    onReconnected: vi.fn(),
+    onUnauthorized: vi.fn(),
+  };
   const stop = startLiveUpdates({ apiUrl: "https://api.test", openSocket }, options);
   return { sockets, stop, ...options };
 }
@@ -70,6 +75,17 @@ describe("startLiveUpdates", () => {
     sockets[1].onMessage('{"revision":1}');
 
     expect(measureReconnectDelayMs(sockets[1])).toBe(1000);
+  });
+
+  it("reports a reconnection once, and not the first connection", () => {
+    const { sockets, onReconnected } = startWithFakeSockets();
+    sockets[0].onMessage('{"revision":1}');
+    measureReconnectDelayMs(sockets[0]);
+
+    sockets[1].onMessage('{"revision":1}');
+    sockets[1].onMessage('{"revision":2}');
+
+    expect(onReconnected).toHaveBeenCalledOnce();
   });
 
   it("does not reconnect after it is stopped", () => {

@@ -11,6 +11,8 @@ const messageSchema = z.object({ revision: z.number() });
 interface LiveUpdateOptions {
   getToken(): string | null;
   onRevision(revision: number): void;
+  /** Called when the server answers again after the connection was lost. */
+  onReconnected(): void;
   onUnauthorized(): void;
 }
 
@@ -33,6 +35,7 @@ export function startLiveUpdates(
       onMessage(json) {
         const message = parseJson(json, messageSchema);
         if (isStopped || !message) return;
+        if (retryCount > 0) options.onReconnected();
         retryCount = 0;
         options.onRevision(message.revision);
       },

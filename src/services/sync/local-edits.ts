@@ -32,6 +32,9 @@ export function writeEdits(table: RecordTable, edits: readonly Edit[], nowMs: nu
       change: stampEdit(edit, updatedAtMs),
       isPending: true,
       serverUpdatedAt: previous?.serverUpdatedAt ?? null,
+      unacknowledgedUpdatedAts: previous?.isPending
+        ? [...(previous.unacknowledgedUpdatedAts ?? []), previous.change.record.updated_at]
+        : undefined,
     });
   }
   cascadeContactTombstones(table, edits);

@@ -14,13 +14,17 @@ export const localRecordSchema = z.object({
   isPending: z.boolean(),
   /** The `updated_at` of the server's version, or null when the server is not known to have one. */
   serverUpdatedAt: z.string().nullable(),
+  /** The `updated_at` of each version that `change` replaced and that the server may have stored. */
+  unacknowledgedUpdatedAts: z.array(z.string()).optional(),
   rejection: z
     .object({
       code: z.enum(errorCodeValues),
       field: z.string().optional(),
       limit: z.number().optional(),
     })
-    .optional(),
+    .optional()
+    // An error code of a newer server must not make the record corrupt. The change is sent again.
+    .catch(undefined),
 });
 
 /** The phone's version of one record, or its tombstone, with its sync state. */
@@ -43,6 +47,14 @@ export function isContactTombstone(change: Edit): boolean {
 
 export function getUpdatedAtMs(change: Change): number {
   return Date.parse(change.record.updated_at);
+}
+
+/** Returns the `updated_at` of each earlier version that the server has or may have. */
+export function listEarlierUpdatedAts(local: LocalRecord): string[] {
+  const { serverUpdatedAt, unacknowledgedUpdatedAts = [] } = local;
+  return serverUpdatedAt === null
+    ? unacknowledgedUpdatedAts
+    : [serverUpdatedAt, ...unacknowledgedUpdatedAts];
 }
 
 export function stampEdit(edit: Edit, updatedAtMs: number): Change {

@@ -24,12 +24,21 @@ describe("selectPushBatch", () => {
     const table = queueEdits([
       ...buildNoteEdits(1),
       { type: "contact", record: contact },
-      { type: "tombstone", record: { record_type: "contact", id: buildContact().id } },
+      { type: "tombstone", record: { record_type: "note", id: crypto.randomUUID() } },
     ]);
 
     const types = selectPushBatch(table).map(({ type }) => type);
 
     expect(types).toEqual(["tombstone", "contact", "note"]);
+  });
+
+  it("selects only tombstones when one of them deletes a contact", () => {
+    const table = queueEdits([
+      { type: "contact", record: contact },
+      { type: "tombstone", record: { record_type: "contact", id: crypto.randomUUID() } },
+    ]);
+
+    expect(selectPushBatch(table).map(({ type }) => type)).toEqual(["tombstone"]);
   });
 
   it("selects at most 200 changes", () => {

@@ -1,6 +1,6 @@
 import { MAX_CHANGES_PER_REQUEST } from "@/logic/limits";
 import type { Change } from "@/logic/records";
-import type { LocalRecord } from "./local-record";
+import { isContactTombstone, type LocalRecord } from "./local-record";
 import { getParent, type ReadonlyRecordTable } from "./record-table";
 
 /** Far below the server's 4 MiB, so that a batch meets its timeout on a slow connection. */
@@ -26,10 +26,13 @@ export function selectPushBatch(table: ReadonlyRecordTable): Change[] {
     .sort((first, second) => UPLOAD_ORDER[first.type] - UPLOAD_ORDER[second.type])
     .slice(0, MAX_CHANGES_PER_REQUEST);
 
+  const deletesContact = candidates.some(isContactTombstone);
   const encoder = new TextEncoder();
   const batch: Change[] = [];
   let byteCount = 0;
   for (const change of candidates) {
+    // The server counts a deleted contact's children against the limit until the request ends.
+    if (deletesContact && change.type !== "tombstone") break;
     byteCount += encoder.encode(JSON.stringify(change)).length;
     if (byteCount > MAX_BATCH_BYTES && batch.length > 0) break;
     batch.push(change);

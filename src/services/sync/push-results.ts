@@ -1,7 +1,14 @@
+import { MAX_CLOCK_SKEW_MS } from "@/logic/limits";
 import type { Change } from "@/logic/records";
 import type { Schemas } from "../api/api";
 import type { ErrorBody } from "../api/api-error";
-import { getRecordKey, getUpdatedAtMs, type LocalRecord, stampEdit } from "./local-record";
+import {
+  getRecordKey,
+  getUpdatedAtMs,
+  type LocalRecord,
+  listEarlierUpdatedAts,
+  stampEdit,
+} from "./local-record";
 import { getParent, type RecordTable } from "./record-table";
 import { mergeServerChanges } from "./server-changes";
 
@@ -22,7 +29,11 @@ export function applyPushResults(table: RecordTable, push: CompletedPush): void 
     // An edit made during the request stays pending and gets its own result.
     const wasEditedSince = local.change !== change;
     if (!result.error) {
-      table.set({ ...local, isPending: wasEditedSince, serverUpdatedAt: change.record.updated_at });
+      table.set({
+        change: local.change,
+        isPending: wasEditedSince,
+        serverUpdatedAt: change.record.updated_at,
+      });
     } else if (!wasEditedSince) {
       applyRejection(table, local, result.error, push);
     }
@@ -59,6 +70,9 @@ function applyRejection(
 function getCorrectedTimeMs(local: LocalRecord, push: CompletedPush): number {
   const serverTimeMs = Date.parse(push.response.server_time);
   const editAgeMs = Math.max(0, push.sentAtMs - getUpdatedAtMs(local.change));
-  const replacedVersionMs = local.serverUpdatedAt === null ? 0 : Date.parse(local.serverUpdatedAt);
-  return Math.max(serverTimeMs - editAgeMs, replacedVersionMs + 1);
+  // The edit must stay newer than every version that it replaces and that the server would accept.
+  const replacedTimesMs = listEarlierUpdatedAts(local)
+    .map((updatedAt) => Date.parse(updatedAt))
+    .filter((timeMs) => timeMs <= serverTimeMs + MAX_CLOCK_SKEW_MS);
+  return Math.max(serverTimeMs - editAgeMs, ...replacedTimesMs.map((timeMs) => timeMs + 1));
 }

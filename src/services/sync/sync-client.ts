@@ -1,10 +1,12 @@
 import { type QueryClient, QueryObserver } from "@tanstack/react-query";
+import type { Change } from "@/logic/records";
 import { getErrorBody } from "../api/api-error";
 import { selectPushBatch } from "./push-batch";
 import {
   pullPage,
   pushBatch,
   queueFullUpload,
+  rejectChange,
   type SyncContext,
   throwIfAborted,
 } from "./sync-requests";
@@ -12,6 +14,7 @@ import {
 interface SyncClientOptions extends SyncContext {
   queryClient: QueryClient;
   flushStorage(): Promise<void>;
+  hasStorageFailed(): boolean;
   onPullCompleted(): void;
   onSuccess(): void;
   onFailure(error: unknown): void;
@@ -30,11 +33,9 @@ export function startSyncClient(options: SyncClientOptions): SyncClient {
   const { replica } = options;
   let activeAttempt: Promise<null> | null = null;
   let isSyncRequested = false;
+  let hasUnstoredFullUpload = false;
 
-  async function sendNextRequest(signal: AbortSignal): Promise<void> {
-    const batch = selectPushBatch(replica.table);
-    if (batch.length > 0) return pushBatch(options, batch, signal);
-
+  async function pullNextPage(signal: AbortSignal): Promise<void> {
     isSyncRequested = false;
     const { hasMore } = await pullPage(options, signal);
     throwIfAborted(signal);
@@ -44,22 +45,51 @@ export function startSyncClient(options: SyncClientOptions): SyncClient {
     }
     options.onPullCompleted();
     replica.updateCheckpoint({ hasCompletedFirstPull: true });
+    // Pulling the server's version of a rejected contact unblocks its children.
+    isSyncRequested ||= selectPushBatch(replica.table).length > 0;
   }
 
-  function recoverFromConflict(error: unknown, signal: AbortSignal): void {
-    if (signal.aborted || getErrorBody(error)?.code !== "revision_conflict") throw error;
-    queueFullUpload(replica);
-    isSyncRequested = true;
+  async function sendNextRequest(signal: AbortSignal): Promise<void> {
+    const batch = selectPushBatch(replica.table);
+    try {
+      await (batch.length > 0 ? pushBatch(options, batch, signal) : pullNextPage(signal));
+    } catch (error) {
+      throwIfAborted(signal);
+      recoverOrThrow(error, batch);
+    }
+  }
+
+  function recoverOrThrow(error: unknown, batch: readonly Change[]): void {
+    const errorBody = getErrorBody(error);
+    const onlyChange = batch.length === 1 ? batch[0] : undefined;
+    if (errorBody?.code === "revision_conflict") {
+      queueFullUpload(replica);
+      hasUnstoredFullUpload = true;
+      isSyncRequested = true;
+    } else if (errorBody?.code === "limit_exceeded" && onlyChange) {
+      // A change that is too large for any request would block those behind it.
+      rejectChange(replica, onlyChange, errorBody);
+    } else {
+      throw error;
+    }
+  }
+
+  /** Stores a corrected timestamp or a queued full upload before the server acts on it. */
+  async function storeReplica(): Promise<void> {
+    await options.flushStorage();
+    hasUnstoredFullUpload &&= options.hasStorageFailed();
+    // Another request could raise the session's revision above the stored checkpoint's. After a
+    // restart of the app, the server would then accept that checkpoint and hide the conflict.
+    if (hasUnstoredFullUpload) throw new Error("the queued full upload could not be stored");
   }
 
   async function runAttempt(signal: AbortSignal): Promise<null> {
     isSyncRequested = true;
     try {
       while (isSyncRequested) {
-        // A corrected timestamp or a queued full upload is stored before the server acts on it.
-        await options.flushStorage();
+        await storeReplica();
         throwIfAborted(signal);
-        await sendNextRequest(signal).catch((error) => recoverFromConflict(error, signal));
+        await sendNextRequest(signal);
       }
     } catch (error) {
       activeAttempt = null;

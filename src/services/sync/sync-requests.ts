@@ -1,6 +1,8 @@
 import type { Change } from "@/logic/records";
 import type { Api } from "../api/api";
+import type { ErrorBody } from "../api/api-error";
 import type { Clock } from "../platform/clock";
+import { getRecordKey, listEarlierUpdatedAts } from "./local-record";
 import { applyPushResults } from "./push-results";
 import type { Replica } from "./replica";
 import { flattenChanges, mergeServerChanges } from "./server-changes";
@@ -51,11 +53,28 @@ export async function pullPage(
 /** Queues every record and tombstone, because the server may lack any of them. */
 export function queueFullUpload(replica: Replica): void {
   replica.updateRecords((table) => {
-    for (const { change } of table.listAll()) {
-      table.set({ change, isPending: true, serverUpdatedAt: null });
+    for (const local of table.listAll()) {
+      table.set({
+        change: local.change,
+        isPending: true,
+        serverUpdatedAt: null,
+        unacknowledgedUpdatedAts: local.isPending ? listEarlierUpdatedAts(local) : undefined,
+      });
     }
   });
   replica.updateCheckpoint({ cursor: 0, knownRevision: 0 });
+}
+
+/** Marks `change` as rejected, unless the user has edited its record since. */
+export function rejectChange(
+  replica: Replica,
+  change: Change,
+  { code, field, limit }: ErrorBody,
+): void {
+  replica.updateRecords((table) => {
+    const local = table.get(getRecordKey(change));
+    if (local?.change === change) table.set({ ...local, rejection: { code, field, limit } });
+  });
 }
 
 /** Keeps a stopped sync from touching the replica, which may now hold another account. */
