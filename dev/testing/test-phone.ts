@@ -24,8 +24,8 @@ export interface TestPhone extends AppStores {
   applyEdits(...edits: Edit[]): ApplyEditsResult;
   setOnline(isOnline: boolean): void;
   syncNow(): Promise<void>;
-  /** Signs in with the fixed development code and completes one sync attempt. */
-  signIn(email: string): Promise<void>;
+  /** Signs in, by default with the fixed development code, and completes one sync attempt. */
+  signIn(email: string, getCode?: (email: string) => Promise<string>): Promise<void>;
   /** Stops this instance after its queued writes, and starts another on the same services. */
   restart(): Promise<TestPhone>;
 }
@@ -61,9 +61,9 @@ export async function startTestPhone(
     getRecords: () => stores.records.getState().records,
     applyEdits: (...edits) => stores.records.getState().applyEdits(edits),
     setOnline: services.networkMonitor.setOnline,
-    async signIn(email) {
+    async signIn(email, getCode = async () => FIXED_CODE) {
       await stores.api.requestCode({ email });
-      await stores.session.getState().verifyCode({ email, code: FIXED_CODE });
+      await stores.session.getState().verifyCode({ email, code: await getCode(email) });
       await syncNow();
     },
     async restart() {

@@ -5,9 +5,9 @@ import { SERVER_BINARY_PATH } from "@dev/support/paths";
 import { stopProcess, waitUntilHealthy } from "@dev/support/processes";
 
 // Instances share the secret, so that each accepts the other's tokens.
-const JWT_SECRET = "end-to-end-test-secret-of-at-least-32-bytes";
+export const JWT_SECRET = "end-to-end-test-secret-of-at-least-32-bytes";
 // Parallel test stacks share one PostgreSQL server, which allows 100 connections by default.
-const POOL_SIZE = 4;
+export const POOL_SIZE = 4;
 
 interface ApiServerOptions {
   databaseUrl: string;
