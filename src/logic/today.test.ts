@@ -1,8 +1,14 @@
-import { buildContact, buildRecords, buildSettings } from "@dev/builders";
+import { buildContact, buildGift, buildNote, buildRecords, buildSettings } from "@dev/builders";
 import { describe, expect, it } from "vitest";
 import { getBirthFields } from "./birthdays";
 import { addDays, getLocalDate } from "./dates";
-import { computeTodayModel, countDueReminders } from "./today";
+import {
+  computeTodayModel,
+  countDueReminders,
+  findArrangedGift,
+  findLatestNote,
+  listSectionRows,
+} from "./today";
 
 const TODAY = "2026-04-20";
 const SECTIONS = ["belated", "dueNow", "nextSevenDays", "later"];
@@ -91,5 +97,53 @@ describe("nextOccurrence", () => {
       reminderOverrides: [buildDoneOverride(contacts[0], TODAY)],
     });
     expect(computeTodayModel(records, TODAY).nextOccurrence.date).toBe("2026-04-25");
+  });
+});
+
+describe("listSectionRows", () => {
+  it("leaves out only the one of today's occasions that is on the countdown card", () => {
+    const contacts = ["Anna", "Ben"].map((name) => ({ ...buildContactWithBirthdayIn(0), name }));
+    const model = computeTodayModel(buildRecords({ settings: withoutGiftAlerts, contacts }), TODAY);
+    expect(listSectionRows(model, "dueNow")).toMatchObject([{ contact: { name: "Ben" } }]);
+  });
+
+  it("keeps the row of an upcoming occasion that is on the countdown card", () => {
+    const model = computeTodayModel(
+      buildRecords({ contacts: [buildContactWithBirthdayIn(5)] }),
+      TODAY,
+    );
+    expect(listSectionRows(model, "nextSevenDays")).toHaveLength(1);
+  });
+});
+
+describe("findLatestNote", () => {
+  it("compares creation times as instants, not as text", () => {
+    const earlier = buildNote({ contact_id: "anna", created_at: "2026-04-01T11:30:00+02:00" });
+    const later = buildNote({ contact_id: "anna", created_at: "2026-04-01T10:00:00Z" });
+    expect(findLatestNote([earlier, later], "anna")).toBe(later);
+  });
+
+  it("ignores the notes of other contacts", () => {
+    expect(findLatestNote([buildNote({ contact_id: "ben" })], "anna")).toBeUndefined();
+  });
+});
+
+describe("findArrangedGift", () => {
+  const occurrence = { occasion: { id: "birthday" }, date: TODAY };
+
+  it.each([
+    [{ status: "ordered" }, true],
+    [{ status: "given" }, true],
+    [{ status: "idea" }, false],
+    [{ occurrence_date: "2025-04-20" }, false],
+    [{ occasion_id: "anniversary" }, false],
+  ])("with %j finds the gift: %s", (fields, expected) => {
+    const gift = buildGift({
+      contact_id: "anna",
+      occasion_id: "birthday",
+      occurrence_date: TODAY,
+      ...fields,
+    });
+    expect(findArrangedGift([gift], occurrence) === gift).toBe(expected);
   });
 });

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { type ButtonAction, usePhoneActions } from "@/components/calls/use-phone-actions";
 import { Button } from "@/components/ui/Button";
 import { IconButton } from "@/components/ui/IconButton";
@@ -24,7 +24,7 @@ const ACTION_ICONS = {
   done: "checkmark-circle-outline",
 } as const;
 
-const LABELLED_ACTION_COUNT = 2;
+const MIN_WIDTH_FOR_TWO_LABELS = 384;
 
 /** Returns the actions of a due reminder, the most used first. */
 function useReminderActions({ reminder, onSnooze }: ReminderActionsProps): ButtonAction[] {
@@ -64,16 +64,20 @@ function useReminderActions({ reminder, onSnooze }: ReminderActionsProps): Butto
   return [findGiftAction, ...snoozeActions, doneAction];
 }
 
-/** One line of actions: the first two with a label, the others as icons. */
+/** One line of actions: the first one or two with a label, the others as icons. */
 export function ReminderActions(props: ReminderActionsProps): ReactNode {
   const actions = useReminderActions(props);
+  const { width, fontScale } = useWindowDimensions();
+  const labelCount = width / fontScale < MIN_WIDTH_FOR_TWO_LABELS ? 1 : 2;
   return (
     <WrappingRow style={styles.row}>
-      {actions.slice(0, LABELLED_ACTION_COUNT).map((action) => (
-        <Button key={action.icon} {...action} variant="secondary" size="small" />
-      ))}
+      <WrappingRow style={styles.buttons}>
+        {actions.slice(0, labelCount).map((action) => (
+          <Button key={action.icon} {...action} variant="secondary" size="small" />
+        ))}
+      </WrappingRow>
       <View style={styles.icons}>
-        {actions.slice(LABELLED_ACTION_COUNT).map((action) => (
+        {actions.slice(labelCount).map((action) => (
           <IconButton key={action.icon} {...action} color="link" />
         ))}
       </View>
@@ -82,7 +86,14 @@ export function ReminderActions(props: ReminderActionsProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  // The right padding aligns the last icon, not its touch target, with the badge above.
-  row: { paddingLeft: SPACE.lg, paddingRight: 6, paddingBottom: SPACE.md },
-  icons: { flexDirection: "row", marginLeft: "auto" },
+  row: {
+    justifyContent: "space-between",
+    gap: 0,
+    paddingLeft: SPACE.lg,
+    // Aligns the last icon, not its touch target, with the badge above.
+    paddingRight: SPACE.xs,
+    paddingBottom: SPACE.md,
+  },
+  buttons: { flexShrink: 1 },
+  icons: { flexDirection: "row" },
 });

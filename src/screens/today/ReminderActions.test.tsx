@@ -1,0 +1,109 @@
+import { buildContact } from "@dev/builders";
+import { goBack, pressButton, withinSheet } from "@dev/testing/phone-actions";
+import { renderApp } from "@dev/testing/render-app";
+import { screen, waitFor } from "@testing-library/react-native";
+
+const withOverdueCall = buildContact({ call_frequency_days: 7, last_called_at: "2026-04-11" });
+const withDueGiftAlert = buildContact({ birth_day: 22, birth_month: 4 });
+const withMissedBirthday = buildContact({ birth_day: 18, birth_month: 4, birth_year: 1990 });
+
+function renderWithContact(contact) {
+  return renderApp({ records: { contacts: [contact] } });
+}
+
+describe("a due call", () => {
+  it("says how late it is", async () => {
+    await renderWithContact(withOverdueCall);
+
+    expect(
+      screen.getByRole("button", { name: "Anna Berger Time for a call 2 days late" }),
+    ).toBeVisible();
+  });
+
+  it("starts its next cycle with Called today", async () => {
+    await renderWithContact(withOverdueCall);
+
+    await pressButton("Called today: Anna Berger");
+
+    expect(screen.getByRole("button", { name: "Anna Berger Call 7 days 27 Apr" })).toBeVisible();
+  });
+
+  it.each([
+    [/^1 day/, "2026-04-21"],
+    [/^3 days/, "2026-04-23"],
+  ])("is snoozed by %s until %s", async (optionName, expectedDate) => {
+    const { getStored } = await renderWithContact(withOverdueCall);
+    await pressButton("Snooze: Anna Berger");
+
+    await pressButton(optionName);
+
+    await waitFor(() =>
+      expect(getStored().reminderOverrides).toMatchObject([{ snoozed_until: expectedDate }]),
+    );
+  });
+
+  it("stays due when the snooze sheet is closed", async () => {
+    await renderWithContact(withOverdueCall);
+    await pressButton("Snooze: Anna Berger");
+
+    await goBack();
+
+    expect(screen.queryByText("Snooze the call with Anna")).toBeNull();
+    expect(screen.getByText("2 days late")).toBeVisible();
+  });
+
+  it("offers neither Call nor Message without a phone number", async () => {
+    await renderWithContact(withOverdueCall);
+
+    expect(screen.queryByRole("button", { name: /^(Call|Message) Anna/ })).toBeNull();
+  });
+});
+
+describe("a due gift alert", () => {
+  it("offers no snooze that passes the occasion", async () => {
+    await renderWithContact(withDueGiftAlert);
+
+    await pressButton("Snooze: Anna Berger");
+
+    expect(withinSheet().getByText(/^Until/)).toHaveTextContent("Until Tuesday, 21 April");
+  });
+
+  it("opens Gift ideas", async () => {
+    await renderWithContact(withDueGiftAlert);
+
+    await pressButton("Find gift: Anna Berger");
+
+    expect(await screen.findByRole("heading", { name: "Gift ideas" })).toBeVisible();
+  });
+});
+
+describe("a missed occasion", () => {
+  it("is described in the past tense", async () => {
+    await renderWithContact(withMissedBirthday);
+
+    expect(screen.getByRole("button", { name: /turned\s36 2 days ago$/ })).toBeVisible();
+  });
+});
+
+describe.each([
+  ["call", withOverdueCall, "Called today: Anna Berger", "Due now"],
+  ["gift alert", withDueGiftAlert, "Done: Anna Berger", "Due now"],
+  ["missed occasion", withMissedBirthday, "Done: Anna Berger", "Not too late for wishes"],
+])("completing the only %s", (_kind, contact, buttonName, sectionName) => {
+  it("removes its section", async () => {
+    await renderWithContact(contact);
+
+    await pressButton(buttonName);
+
+    expect(screen.queryByRole("heading", { name: sectionName })).toBeNull();
+  });
+
+  it("is reversed by Undo", async () => {
+    await renderWithContact(contact);
+    await pressButton(buttonName);
+
+    await pressButton("Undo");
+
+    expect(screen.getByRole("heading", { name: sectionName })).toBeVisible();
+  });
+});
