@@ -64,8 +64,7 @@ export function buildLongestRecords(today: string): Records {
       ...contact,
       name: buildName(index),
       address: contact.address && ADDRESS,
-      phone:
-        contact.phone && fillText(`${contact.phone} 1234 5678 9012 3456 7890`, MAX_PHONE_LENGTH),
+      phone: contact.phone && fillText(`${contact.phone} / 0171 3920099 /`, MAX_PHONE_LENGTH),
     })),
     occasions: records.occasions.map((occasion) => ({
       ...occasion,

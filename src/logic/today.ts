@@ -1,7 +1,7 @@
 import { groupBy } from "./collections";
 import { addDays } from "./dates";
 import { listUpcomingOccurrences, type Occurrence } from "./occasions";
-import type { Gift, Note } from "./records";
+import type { Gift } from "./records";
 import {
   compareReminders,
   computeReminders,
@@ -82,12 +82,6 @@ export function listSectionRows(model: TodayModel, section: TodaySection): Remin
 /** The number on the drawer's Today entry. */
 export function countDueReminders(records: ReminderRecords, today: string): number {
   return computeTodayModel(records, today).dueNow.length;
-}
-
-export function findLatestNote(notes: readonly Note[], contactId: string): Note | undefined {
-  return notes
-    .filter((note) => note.contact_id === contactId)
-    .sort((first, second) => Date.parse(second.created_at) - Date.parse(first.created_at))[0];
 }
 
 /** A gift that is ordered or given for this occurrence of the occasion. */

@@ -15,7 +15,7 @@ export const today: Translations["today"] = {
     milestone: "Meilenstein",
   },
   countdown: {
-    turnsAge: "{{name}} wird {{age}}",
+    turnsAge: "{{name}} wird\u00A0{{age}}",
     title: {
       birthday: "Geburtstag von {{name}}",
       anniversary: "Jahrestag von {{name}}",
@@ -32,7 +32,7 @@ export const today: Translations["today"] = {
   },
   reminder: {
     call: "Anruf",
-    callDue: "Zeit zu reden",
+    callDue: "Zeit anzurufen",
     giftSearch: "Geschenk suchen",
     daysLeft_one: "Noch {{count}} Tag",
     daysLeft_other: "Noch {{count}} Tage",

@@ -7,8 +7,9 @@ import { Icon, type IconName } from "@/components/ui/Icon";
 import { ThemedText } from "@/components/ui/ThemedText";
 import { useRecords } from "@/hooks/use-records";
 import { useToday } from "@/hooks/use-today";
+import { listContactNotes } from "@/logic/notes";
 import type { Occurrence } from "@/logic/occasions";
-import { findArrangedGift, findLatestNote } from "@/logic/today";
+import { findArrangedGift } from "@/logic/today";
 import { applyOpacity, COUNTDOWN_GRADIENT } from "@/theme/colors";
 import { DURATION_MS, ICON_SIZE, RADIUS, SPACE } from "@/theme/metrics";
 import { useTheme } from "@/theme/use-theme";
@@ -32,7 +33,7 @@ export function CountdownCard({ occurrence }: { occurrence: Occurrence }): React
   const { t } = useTranslation();
   const { notes, gifts } = useRecords();
   const isToday = occurrence.date === useToday();
-  const note = findLatestNote(notes, occurrence.contact.id);
+  const [note] = listContactNotes(notes, occurrence.contact.id);
   const gift = findArrangedGift(gifts, occurrence);
   const giftTextKey = gift?.status === "given" ? "giftGiven" : "giftOrdered";
   return (
@@ -69,5 +70,5 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
     borderRadius: RADIUS.button,
   },
-  detailText: { flex: 1 },
+  detailText: { flex: 1, minWidth: 0 },
 });

@@ -1,11 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { FirstPullView } from "@/components/FirstPullView";
 import { NoContactsView } from "@/components/NoContactsView";
 import { Button } from "@/components/ui/Button";
 import { StatusView } from "@/components/ui/StatusView";
 import { useHasCompletedFirstPull } from "@/hooks/use-sync-status";
-import { FirstPullView } from "./FirstPullView";
+import { TodaySkeleton } from "./TodaySkeleton";
 
 interface TodayEmptyViewProps {
   hasContacts: boolean;
@@ -18,7 +19,7 @@ export function TodayEmptyView({ hasContacts, hasOccasions }: TodayEmptyViewProp
   const navigation = useNavigation();
   const hasCompletedFirstPull = useHasCompletedFirstPull();
 
-  if (!hasCompletedFirstPull) return <FirstPullView />;
+  if (!hasCompletedFirstPull) return <FirstPullView skeleton={<TodaySkeleton />} />;
   if (!hasContacts) return <NoContactsView />;
   return (
     <StatusView

@@ -26,9 +26,9 @@ describe("the countdown card", () => {
   it("counts the days to the next occasion", async () => {
     await renderApp({ records: { contacts: [lena] } });
 
-    expect(
-      screen.getByRole("button", { name: /^Lena turns 30.*25\sApril.*5 days$/ }),
-    ).toBeVisible();
+    expect(screen.getByRole("button", { name: "Lena turns 30" })).toHaveTextContent(
+      /Saturday, 25 April.*5days$/,
+    );
   });
 
   it("shows the person's latest note", async () => {
@@ -89,12 +89,14 @@ describe("the countdown card", () => {
 });
 
 describe("the list", () => {
-  const birthdayRowName = /^Lena Vogel Birthday · turns\s30 Milestone 5 days 25 Apr$/;
+  const birthdayRowName = "Birthday · turns 30";
 
   it("shows the contact, the event, its milestone and the days left", async () => {
     await renderApp({ records: { contacts: [lena] } });
 
-    expect(screen.getByRole("button", { name: birthdayRowName })).toBeVisible();
+    expect(screen.getByRole("button", { name: birthdayRowName })).toHaveTextContent(
+      /Lena Vogel.*Milestone.*5 days.*25 Apr$/,
+    );
   });
 
   it("opens Contact detail from a row", async () => {

@@ -7,6 +7,7 @@ import { ThemedText } from "@/components/ui/ThemedText";
 import { useFormats } from "@/hooks/use-formats";
 import { useIsNarrowLayout } from "@/hooks/use-is-narrow-layout";
 import { useToday } from "@/hooks/use-today";
+import { formatDayCount } from "@/i18n/day-counts";
 import { getDaysBetween } from "@/logic/dates";
 import type { Reminder } from "@/logic/reminders";
 import { SPACE } from "@/theme/metrics";
@@ -31,9 +32,7 @@ function DaysLeft({ date }: { date: string }): ReactNode {
   const dayCount = getDaysBetween(useToday(), date);
   return (
     <View style={isNarrow ? styles.inline : styles.stacked}>
-      <ThemedText variant="smallStrong">
-        {dayCount === 1 ? t("common.tomorrow") : t("common.days", { count: dayCount })}
-      </ThemedText>
+      <ThemedText variant="smallStrong">{formatDayCount(t, dayCount)}</ThemedText>
       <ThemedText variant="small" color="textSecondary">
         {formatShortDayMonth(date)}
       </ThemedText>

@@ -24,6 +24,7 @@ export const OccurrenceRow = memo(function OccurrenceRow({
       maxTitleLines={2}
       subtitle={<OccurrenceLabel occurrence={occurrence} />}
       value={!isNarrow && formatShortWeekday(date)}
+      accessory={null}
       onPress={() => navigation.navigate("ContactDetail", { contactId: contact.id })}
     />
   );

@@ -18,21 +18,23 @@ async function openYearAhead(records = { contacts: [anna], occasions: [anniversa
 it("lists an occasion with its date and age", async () => {
   await openYearAhead();
 
-  expect(
-    screen.getByRole("button", { name: /^12 May Anna Berger Birthday · turns\s36 Tue$/ }),
-  ).toBeVisible();
+  expect(screen.getByRole("button", { name: "Birthday · turns 36" })).toHaveTextContent(
+    /^12.*May.*Anna Berger/,
+  );
 });
 
 it("marks a milestone", async () => {
   await openYearAhead();
 
-  expect(screen.getByRole("button", { name: /Anniversary · 25\syears Milestone/ })).toBeVisible();
+  expect(screen.getByRole("button", { name: "Milestone" })).toHaveTextContent(
+    /Anniversary · 25 years/,
+  );
 });
 
 it("opens Contact detail from a row", async () => {
   await openYearAhead();
 
-  await pressButton(/^12 May/);
+  await pressButton("Birthday · turns 36");
 
   expect(await screen.findByRole("heading", { name: "Anna Berger" })).toBeVisible();
 });

@@ -1,0 +1,87 @@
+import { buildContact, buildRecords } from "@dev/builders";
+import { expect, test } from "./support/fixtures";
+
+function buildRecordsWithDueCall(fields = {}) {
+  const contact = buildContact({
+    phone: "+49 (0) 171 3920021",
+    call_frequency_days: 14,
+    last_called_at: "2026-04-04",
+    ...fields,
+  });
+  return buildRecords({ contacts: [contact] });
+}
+
+async function callAndConfirm(page) {
+  await page.getByRole("button", { name: "Call Anna Berger" }).click();
+  await expect(page.getByText("tel:+491713920021")).toBeVisible();
+  await page.getByRole("button", { name: "Return to Dearday" }).click();
+  await page.getByRole("button", { name: "Yes, we talked" }).click();
+}
+
+test("acceptance check 5: Called today plans the next call 14 days later at the reminder time", async ({
+  page,
+  openApp,
+  database,
+}) => {
+  const records = buildRecordsWithDueCall();
+  await openApp(records);
+
+  await page.getByRole("button", { name: "Called today" }).click();
+
+  await expect(page.getByRole("button", { name: "Anna Berger Call 14 days 4 May" })).toBeVisible();
+  await expect
+    .poll(() =>
+      database.query(
+        "SELECT min(due_at) AS due_at FROM reminders WHERE contact_id = $1 AND status = 'scheduled'",
+        [records.contacts[0].id],
+      ),
+    )
+    .toEqual([{ due_at: new Date("2026-05-04T09:00+02:00") }]);
+});
+
+test("a call that is logged on return reaches a second client", async ({
+  page,
+  openApp,
+  openSecondClient,
+}) => {
+  const secondPage = await openSecondClient(await openApp(buildRecordsWithDueCall()));
+
+  await callAndConfirm(page);
+
+  await expect(secondPage.getByRole("button", { name: "Call 14 days 4 May" })).toBeVisible();
+});
+
+test("a logged call on a birthday marks the birthday as done", async ({ page, openApp }) => {
+  await openApp(
+    buildRecordsWithDueCall({ call_frequency_days: null, birth_day: 20, birth_month: 4 }),
+  );
+
+  await callAndConfirm(page);
+
+  await expect(page.getByRole("heading", { name: "Nothing in the next 30 days" })).toBeVisible();
+});
+
+test("Message on Contact detail opens the messaging app", async ({ page, openApp }) => {
+  await openApp(buildRecordsWithDueCall());
+  await page.getByRole("button", { name: /^Anna Berger/ }).click();
+  await expect(page.getByRole("heading", { name: "Calls" })).toBeVisible();
+
+  await page.getByRole("button", { name: "Message Anna Berger" }).click();
+
+  await expect(page.getByText("sms:+491713920021")).toBeVisible();
+});
+
+test("a corrected call date reaches a second client", async ({
+  page,
+  openApp,
+  openSecondClient,
+}) => {
+  const secondPage = await openSecondClient(await openApp(buildRecordsWithDueCall()));
+  await page.getByRole("button", { name: /^Anna Berger/ }).click();
+
+  await page.getByRole("button", { name: "Last called 4 April" }).click();
+  await page.getByLabel("Preview date picker").fill("2026-04-18");
+  await page.getByRole("button", { name: "Done" }).click();
+
+  await expect(secondPage.getByRole("button", { name: "Call 12 days 2 May" })).toBeVisible();
+});
