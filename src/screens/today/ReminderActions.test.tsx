@@ -29,8 +29,8 @@ describe("a due call", () => {
   });
 
   it.each([
-    [/^1 day/, "2026-04-21"],
-    [/^3 days/, "2026-04-23"],
+    ["1 day", "2026-04-21"],
+    ["3 days", "2026-04-23"],
   ])("is snoozed by %s until %s", async (optionName, expectedDate) => {
     const { getStored } = await renderWithContact(withOverdueCall);
     await pressButton("Snooze: Anna Berger");
@@ -40,6 +40,16 @@ describe("a due call", () => {
     await waitFor(() =>
       expect(getStored().reminder_overrides).toMatchObject([{ snoozed_until: expectedDate }]),
     );
+  });
+
+  it("is due again after undoing a snooze", async () => {
+    await renderWithContact(withOverdueCall);
+    await pressButton("Snooze: Anna Berger");
+    await pressButton("3 days");
+
+    await pressButton("Undo");
+
+    expect(screen.getByText("2 days late")).toBeVisible();
   });
 
   it("stays due when the snooze sheet is closed", async () => {

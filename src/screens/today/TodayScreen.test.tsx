@@ -3,7 +3,7 @@ import { createFakePushGateway } from "@dev/fakes/fake-push-gateway";
 import { goBack, pressButton, setAppState } from "@dev/testing/phone-actions";
 import { renderApp, USER_EMAIL } from "@dev/testing/render-app";
 import { SAFE_AREA_INSETS } from "@dev/testing/screen-metrics";
-import { act, screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor, within } from "@testing-library/react-native";
 import * as reminders from "@/logic/reminders";
 import { SCREEN_PADDING } from "@/theme/metrics";
 
@@ -54,9 +54,10 @@ describe("the countdown card", () => {
   });
 
   it("opens Gift ideas", async () => {
-    await renderApp({ records: { contacts: [lena] } });
+    const { user } = await renderApp({ records: { contacts: [lena] } });
+    const card = within(screen.getByTestId("countdown-card"));
 
-    await pressButton("Find gift");
+    await user.press(card.getByRole("button", { name: "Find gift" }));
 
     expect(await screen.findByRole("heading", { name: "Gift ideas" })).toBeVisible();
   });
