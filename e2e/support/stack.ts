@@ -17,18 +17,26 @@ export interface Stack {
   stop(): Promise<void>;
 }
 
+interface StackOptions {
+  /** False skips the import of the demo shop, which is most of the startup time. */
+  hasCatalog: boolean;
+}
+
 /** Starts the production server with its own database, a mail sink and the imported demo shop. */
-export async function startStack(): Promise<Stack> {
+export async function startStack(options: StackOptions = { hasCatalog: true }): Promise<Stack> {
   const cleanupStack = createCleanupStack();
   try {
-    return await startServices(cleanupStack);
+    return await startServices(cleanupStack, options);
   } catch (error) {
     await cleanupStack.runCleanups();
     throw error;
   }
 }
 
-async function startServices({ addCleanup, runCleanups }: CleanupStack): Promise<Stack> {
+async function startServices(
+  { addCleanup, runCleanups }: CleanupStack,
+  { hasCatalog }: StackOptions,
+): Promise<Stack> {
   const database = await createTestDatabase();
   addCleanup(database.drop);
 
@@ -50,7 +58,9 @@ async function startServices({ addCleanup, runCleanups }: CleanupStack): Promise
   }
 
   // Importing first puts the whole catalogue into the snapshot that the server loads at startup.
-  await importDemoFeeds(database.url, { checkoutOrigin: shopUrl, imageOrigin: shopUrl });
+  if (hasCatalog) {
+    await importDemoFeeds(database.url, { checkoutOrigin: shopUrl, imageOrigin: shopUrl });
+  }
   const server = await startServerInstance();
   return { database, mailSink, shopUrl, server, startServerInstance, stop: runCleanups };
 }

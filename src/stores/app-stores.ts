@@ -43,6 +43,7 @@ export function createAppStores(services: StoreServices): AppStores {
     isOnline: true,
     hasSyncFailed: false,
     hasStorageFailed: false,
+    fullUploadCount: 0,
   }));
   const writeQueue = createWriteQueue({
     onBlocked(error) {

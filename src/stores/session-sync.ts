@@ -34,6 +34,8 @@ export function startSessionSync(options: SessionSyncOptions): SyncClient {
     clock: services.clock,
     hasStorageFailed: () => conditions.getState().hasStorageFailed,
     onTokenRenewed: account.setToken,
+    onFullUploadQueued: () =>
+      conditions.setState(({ fullUploadCount }) => ({ fullUploadCount: fullUploadCount + 1 })),
     onPullCompleted: () => updateTimeZone(options),
     onSuccess: () => conditions.setState({ hasSyncFailed: false }),
     onFailure(error) {

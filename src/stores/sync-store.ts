@@ -12,11 +12,13 @@ import type { Replica } from "@/services/sync/replica";
 /** `failed` means that the last attempt failed or that `rejectedChanges` is not empty. */
 export type SyncStatus = "saved" | "saving" | "offline" | "failed" | "storage_failed";
 
-/** The inputs of the status that the replica does not hold. */
+/** The sync state that the replica does not hold. */
 export interface SyncConditions {
   isOnline: boolean;
   hasSyncFailed: boolean;
   hasStorageFailed: boolean;
+  /** Increases each time that the server may have lost data, as after a database restore. */
+  fullUploadCount: number;
 }
 
 interface SyncProgress {
@@ -28,9 +30,8 @@ interface SyncProgress {
   syncedRevision: number | null;
 }
 
-interface SyncSummary extends SyncProgress {
+interface SyncSummary extends SyncProgress, Pick<SyncConditions, "isOnline" | "fullUploadCount"> {
   status: SyncStatus;
-  isOnline: boolean;
 }
 
 export interface SyncState extends SyncSummary {
@@ -48,7 +49,8 @@ export function createSyncStore(
   function getSummary(): SyncSummary {
     const progress = getProgress(replica);
     const status = getStatus(conditions.getState(), progress);
-    return { ...progress, status, isOnline: conditions.getState().isOnline };
+    const { isOnline, fullUploadCount } = conditions.getState();
+    return { ...progress, status, isOnline, fullUploadCount };
   }
 
   const store = createStore<SyncState>(() => ({

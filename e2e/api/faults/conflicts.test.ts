@@ -1,3 +1,4 @@
+import { startScheduler } from "@dev/testing/scheduling-phone";
 import { describe, expect } from "vitest";
 import {
   editAndSync,
@@ -9,7 +10,15 @@ import {
   signInPhone,
   startPhone,
 } from "../../support/phones";
-import { ANNA, buildContactEdit, buildDeletion, buildNoteEdit, it, listTexts } from "./fixtures";
+import {
+  ANNA,
+  buildBirthdayEdit,
+  buildContactEdit,
+  buildDeletion,
+  buildNoteEdit,
+  it,
+  listTexts,
+} from "./fixtures";
 
 function startFastPhone(stack, account, offsetMinutes) {
   return startPhone(stack, account, {
@@ -41,6 +50,23 @@ it("deletes a contact on a phone that edited it offline", async ({ stack, accoun
 
   expect(listTexts(editingPhone.getRecords())).toEqual([]);
   expect(listTexts(deletingPhone.getRecords())).toEqual([]);
+});
+
+it("cancels the notifications of a contact that another phone has deleted", async ({
+  stack,
+  account,
+}) => {
+  const deletingPhone = await startPhone(stack, account);
+  const editingPhone = startScheduler(await startPhone(stack, account));
+  await editAndSync(deletingPhone, buildDeletion("contact", ANNA.id));
+  editOffline(editingPhone, buildBirthdayEdit());
+  await editingPhone.scheduler.flushRuns();
+  expect(editingPhone.gateway.getPending()).not.toEqual([]);
+
+  await reconnectPhone(editingPhone);
+  await editingPhone.scheduler.flushRuns();
+
+  expect(editingPhone.gateway.getPending()).toEqual([]);
 });
 
 describe("a phone whose clock is an hour fast", () => {

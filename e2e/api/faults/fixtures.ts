@@ -17,7 +17,7 @@ export const it = test.extend<Fixtures>({
   stack: [
     // biome-ignore lint/correctness/noEmptyPattern: Vitest reads a fixture's dependencies from this pattern.
     async ({}, use) => {
-      const stack = await startStack();
+      const stack = await startStack({ hasCatalog: false });
       await use(stack);
       await stack.stop();
     },
@@ -30,6 +30,10 @@ export const it = test.extend<Fixtures>({
 
 export function buildContactEdit(name: string, id = crypto.randomUUID()): Edit {
   return { type: "contact", record: buildContact({ id, name }) };
+}
+
+export function buildBirthdayEdit(): Edit {
+  return { type: "contact", record: { ...ANNA, birth_day: 12, birth_month: 5 } };
 }
 
 export function buildNoteEdit(body: string, contactId = ANNA.id): Edit {

@@ -1,4 +1,5 @@
 import { buildSettings } from "@dev/builders";
+import { startScheduler } from "@dev/testing/scheduling-phone";
 import { waitForState } from "@dev/testing/test-phone";
 import { describe, expect } from "vitest";
 import { allocateEmail, signIn } from "../../support/accounts";
@@ -14,6 +15,7 @@ import {
 } from "../../support/phones";
 import {
   ANNA,
+  buildBirthdayEdit,
   buildContactEdit,
   buildContactWithNote,
   buildDeletion,
@@ -39,6 +41,20 @@ describe("after the database is restored from an older backup", () => {
     await phone.syncNow();
 
     expect(listTexts(await readServerRecords(account))).toEqual(["Ben", "Tea"]);
+  });
+
+  it("uploads the reminders that the backup lacks", async ({ stack, account }) => {
+    const phone = startScheduler(await startPhone(stack, account));
+    const restoreBackup = await createBackup(stack);
+    phone.applyEdits(buildBirthdayEdit());
+    await phone.waitForReport();
+    await restoreBackup();
+
+    await phone.syncNow();
+    await phone.waitForReport();
+
+    const { reminders } = await phone.api.exportAccount();
+    expect(reminders).toContainEqual(expect.objectContaining({ type: "occasion" }));
   });
 
   it("reports saving until the upload is complete", async ({ stack, account }) => {

@@ -15,6 +15,7 @@ interface SyncClientOptions extends SyncContext {
   queryClient: QueryClient;
   flushStorage(): Promise<void>;
   hasStorageFailed(): boolean;
+  onFullUploadQueued(): void;
   onPullCompleted(): void;
   onSuccess(): void;
   onFailure(error: unknown): void;
@@ -66,6 +67,7 @@ export function startSyncClient(options: SyncClientOptions): SyncClient {
       queueFullUpload(replica);
       hasUnstoredFullUpload = true;
       isSyncRequested = true;
+      options.onFullUploadQueued();
     } else if (errorBody?.code === "limit_exceeded" && onlyChange) {
       // A change that is too large for any request would block those behind it.
       rejectChange(replica, onlyChange, errorBody);

@@ -93,6 +93,9 @@ export function createScheduler(stores: AppStores, services: SchedulerServices):
         if (!shallow(selectReminderRecords(state), selectReminderRecords(previous))) requestRun();
       }),
       stores.session.subscribe(requestRun),
+      stores.sync.subscribe(({ fullUploadCount }, previous) => {
+        if (fullUploadCount !== previous.fullUploadCount) requestRun();
+      }),
       stores.subscribeToAccountCleared(handleAccountCleared),
       focusManager.subscribe(handleFocusChange),
       startExpiryTimer(),
