@@ -35,16 +35,21 @@ export function ContactForm({ initialContact }: { initialContact?: Contact }): R
   const today = useToday();
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const birthdayOffset = useRef(0);
-  const { isDeleted, isSaved, saveContact } = useSaveContact(initialContact);
+  const { isDeleted, exitAction, saveContact } = useSaveContact(initialContact);
   const form = useForm({
     resolver: zodResolver(createContactSchema(today)),
     defaultValues: getContactFormValues(initialContact ?? EMPTY_CONTACT_FIELDS),
   });
 
   const discardSheet = useSheet<NavigationAction>();
-  usePreventRemove(form.formState.isDirty && !isSaved, ({ data }) =>
+  usePreventRemove(form.formState.isDirty && !exitAction, ({ data }) =>
     discardSheet.openSheet(data.action),
   );
+
+  // Must follow usePreventRemove, which would otherwise still block the action.
+  useEffect(() => {
+    if (exitAction) navigation.dispatch(exitAction);
+  }, [exitAction, navigation]);
 
   useEffect(() => {
     if (isDeleted) scrollRef.current?.scrollTo({ y: 0 });
