@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { useController, useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { Keyboard } from "react-native";
 import { AddressSheet } from "@/components/AddressSheet";
 import { CardList } from "@/components/ui/Card";
 import { InputError } from "@/components/ui/InputError";
@@ -29,6 +30,12 @@ export function PhoneAndAddressRows(): ReactNode {
   const phoneSheet = useSheet();
   const addressSheet = useSheet();
   const [firstAddressLine = ""] = getAddressLines(address.value);
+
+  function openAddressSheet(): void {
+    Keyboard.dismiss();
+    addressSheet.openSheet();
+  }
+
   return (
     <>
       <CardList>
@@ -42,7 +49,7 @@ export function PhoneAndAddressRows(): ReactNode {
           icon="home-outline"
           title={t("contactEdit.address.title")}
           value={<OptionalValue text={firstAddressLine} />}
-          onPress={() => addressSheet.openSheet()}
+          onPress={openAddressSheet}
         />
       </CardList>
       {/* The server also stores numbers that cannot be dialled, which the form rejects. */}

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { FirstPullView } from "@/components/FirstPullView";
 import { NoContactsView } from "@/components/NoContactsView";
 import { Screen } from "@/components/ui/Screen";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
@@ -31,7 +32,11 @@ export function ContactsScreen(): ReactNode {
         <SearchableContacts />
       ) : (
         <ScrollBody refreshControl={refreshControl}>
-          {hasCompletedFirstPull ? <NoContactsView /> : <ContactsSkeleton />}
+          {hasCompletedFirstPull ? (
+            <NoContactsView />
+          ) : (
+            <FirstPullView skeleton={<ContactsSkeleton />} />
+          )}
         </ScrollBody>
       )}
     </Screen>
