@@ -2,6 +2,7 @@ import { DefaultTheme, NavigationContainer, type Theme } from "@react-navigation
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactNode } from "react";
 import { useReducedMotion } from "react-native-reanimated";
+import { CallLogPrompt } from "@/components/calls/CallLogPrompt";
 import { OrderPrompt } from "@/components/gifts/OrderPrompt";
 import { useSession } from "@/hooks/use-session";
 import { AddressBookImportScreen } from "@/screens/address-book-import/AddressBookImportScreen";
@@ -67,6 +68,7 @@ export function AppNavigator(): ReactNode {
         />
       </Stack.Navigator>
       {isSignedIn && <OrderPrompt />}
+      {isSignedIn && <CallLogPrompt />}
     </NavigationContainer>
   );
 }

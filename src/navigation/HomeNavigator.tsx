@@ -2,7 +2,6 @@ import { createDrawerNavigator } from "@react-navigation/drawer";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions } from "react-native";
-import { CallLogPrompt } from "@/components/calls/CallLogPrompt";
 import { useSettings } from "@/hooks/use-records";
 import { ContactsScreen } from "@/screens/contacts/ContactsScreen";
 import { GiftIdeasScreen } from "@/screens/gift-ideas/GiftIdeasScreen";
@@ -17,12 +16,13 @@ import type { DrawerRoutes } from "./routes";
 
 const Drawer = createDrawerNavigator<DrawerRoutes>();
 
-const MAX_DRAWER_WIDTH = 304;
+const DRAWER_WIDTH = 304;
 
 export function HomeNavigator(): ReactNode {
   const { t } = useTranslation();
   const settings = useSettings();
-  const width = Math.min(MAX_DRAWER_WIDTH, useWindowDimensions().width - MIN_TOUCH_SIZE);
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const width = Math.min(DRAWER_WIDTH * fontScale, windowWidth - MIN_TOUCH_SIZE);
 
   if (!settings.onboarding_completed) return <OnboardingScreen />;
   return (
@@ -45,7 +45,6 @@ export function HomeNavigator(): ReactNode {
       </Drawer.Navigator>
       <NotificationRouter />
       <PermissionPrompt />
-      <CallLogPrompt />
     </>
   );
 }

@@ -47,13 +47,7 @@ export function CallSection({ contact }: { contact: Contact }): ReactNode {
       />
       <CardList>
         {cycle && <CallCycleRow cycle={cycle} />}
-        {isPaused && (
-          <ListRow
-            icon="moon-outline"
-            title={t("calls.paused.title")}
-            subtitle={t("calls.paused.message")}
-          />
-        )}
+        {isPaused && <ListRow icon="moon-outline" title={t("calls.paused")} />}
         {!cycle && !isPaused && (
           <ListRow
             icon="repeat"

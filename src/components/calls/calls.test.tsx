@@ -54,10 +54,10 @@ describe("CallSection", () => {
     await waitFor(() => expect(getStored().contacts[0].call_frequency_days).toBe(30));
   });
 
-  it("shows no due date for a paused contact", async () => {
+  it("says that a paused contact has no call reminders", async () => {
     await openContact({ reminders_paused: true });
 
-    expect(screen.getByText(/No call reminders|days late/)).toHaveTextContent("No call reminders");
+    expect(screen.getByText("Call reminders are paused")).toBeVisible();
   });
 });
 
@@ -83,6 +83,16 @@ describe("CallLogPrompt", () => {
     await startCall();
 
     await returnToApp(appState);
+
+    expect(screen.getByText(PROMPT_TITLE)).toBeVisible();
+  });
+
+  it("opens above Contact detail", async () => {
+    await renderApp({ records: { contacts: [anna] } });
+    await pressButton("Time for a call");
+    await pressButton("Call Anna Berger");
+
+    await returnToApp();
 
     expect(screen.getByText(PROMPT_TITLE)).toBeVisible();
   });

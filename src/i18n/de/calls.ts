@@ -21,10 +21,7 @@ export const calls: Translations["calls"] = {
     changeLabel: "Anrufrhythmus ändern",
     saved: "Anruferinnerung: {{frequency}}",
   },
-  paused: {
-    title: "Anrufe ruhen",
-    message: "Während der Pause erinnern wir dich nicht daran.",
-  },
+  paused: "Erinnerungen an Anrufe sind pausiert",
   lastCall: {
     today: "Zuletzt heute gesprochen",
     yesterday: "Zuletzt gestern gesprochen",

@@ -19,10 +19,7 @@ export const calls = {
     changeLabel: "Change how often to call",
     saved: "Call reminder: {{frequency}}",
   },
-  paused: {
-    title: "No call reminders",
-    message: "They rest while reminders are paused.",
-  },
+  paused: "Call reminders are paused",
   lastCall: {
     today: "Last called today",
     yesterday: "Last called yesterday",

@@ -57,8 +57,8 @@ export const today = {
     },
     email: {
       when_inactive:
-        "Your reminders still show here, and come by e-mail at {{time}} unless another phone alerts you.",
-      always: "Your reminders still show here, and come by e-mail at {{time}}.",
+        "Reminders show here and come by e-mail at {{time}}, unless another phone gets them.",
+      always: "Reminders show here and come by e-mail at {{time}}.",
       never: "E-mail reminders are off too, so your reminders only show here.",
     },
     allow: "Turn on notifications",

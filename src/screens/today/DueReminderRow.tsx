@@ -5,10 +5,12 @@ import { CallDueBadge } from "@/components/calls/CallDueBadge";
 import { OccurrenceLabel } from "@/components/OccurrenceLabel";
 import { Badge } from "@/components/ui/Badge";
 import { IconLabel } from "@/components/ui/IconLabel";
+import { useFormats } from "@/hooks/use-formats";
 import { useToday } from "@/hooks/use-today";
 import type { CallReminder } from "@/logic/calls";
 import { getDaysBetween } from "@/logic/dates";
 import type { Occurrence } from "@/logic/occasions";
+import { getOccasionTitle } from "@/logic/reminder-texts";
 import { PersonRow } from "./PersonRow";
 import { ReminderActions, type ReminderActionsProps } from "./ReminderActions";
 
@@ -28,12 +30,19 @@ function CallSummary({ reminder }: { reminder: CallReminder }): ReactNode {
 
 function GiftAlertSummary({ occurrence }: { occurrence: Occurrence }): ReactNode {
   const { t } = useTranslation();
+  const { formatShortDayMonth } = useFormats();
+  const occasionText = `${getOccasionTitle(t, occurrence.occasion)} · ${formatShortDayMonth(occurrence.date)}`;
   const count = getDaysBetween(useToday(), occurrence.date);
   const daysLeftText = count === 0 ? t("common.today") : t("today.reminder.daysLeft", { count });
   return (
     <PersonRow
       contact={occurrence.contact}
-      subtitle={<IconLabel icon="gift" iconColor="gift" label={t("today.reminder.giftSearch")} />}
+      subtitle={
+        <>
+          <IconLabel icon="gift" iconColor="gift" label={t("today.reminder.giftSearch")} />
+          <IconLabel icon="calendar-clear-outline" label={occasionText} />
+        </>
+      }
       value={<Badge color="gift" label={daysLeftText} />}
     />
   );

@@ -70,6 +70,14 @@ describe("a due call", () => {
 });
 
 describe("a due gift alert", () => {
+  it("names its occasion", async () => {
+    await renderWithContact(withDueGiftAlert);
+
+    expect(screen.getByRole("button", { name: "Look for a gift" })).toHaveTextContent(
+      /Birthday · 22 Apr/,
+    );
+  });
+
   it("offers no snooze that passes the occasion", async () => {
     await renderWithContact(withDueGiftAlert);
 

@@ -198,7 +198,7 @@ describe("the permission banner", () => {
   }
 
   it.each([
-    ["when_inactive", /by e-mail at 18:30 unless another phone alerts you\.$/],
+    ["when_inactive", /by e-mail at 18:30, unless another phone gets them\.$/],
     ["always", /by e-mail at 18:30\.$/],
     ["never", /E-mail reminders are off too/],
   ])("describes the e-mail setting %s", async (mode, expectedText) => {

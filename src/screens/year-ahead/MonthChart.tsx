@@ -4,6 +4,7 @@ import { ThemedText } from "@/components/ui/ThemedText";
 import { useFormats } from "@/hooks/use-formats";
 import { isMilestone } from "@/logic/occasions";
 import type { YearAheadMonth } from "@/logic/year-ahead";
+import { MARK_COLORS } from "@/theme/mark";
 import { RADIUS, SPACE } from "@/theme/metrics";
 import { useTheme } from "@/theme/use-theme";
 
@@ -23,11 +24,11 @@ export function MonthChart({ months }: { months: readonly YearAheadMonth[] }): R
           <View key={startDate} style={styles.month}>
             <View style={[styles.bar, { backgroundColor: colors.border }]}>
               <View style={{ flexGrow: scaleCount - occurrences.length }} />
-              <View style={{ flexGrow: milestoneCount, backgroundColor: colors.gift }} />
+              <View style={{ flexGrow: milestoneCount, backgroundColor: MARK_COLORS.center }} />
               <View
                 style={{
                   flexGrow: occurrences.length - milestoneCount,
-                  backgroundColor: colors.occasion,
+                  backgroundColor: colors.accent,
                 }}
               />
             </View>
