@@ -1,4 +1,4 @@
-import { buildContact, buildNote } from "@dev/builders";
+import { buildContact, buildNote, buildOccasion } from "@dev/builders";
 import { createFakePushGateway } from "@dev/fakes/fake-push-gateway";
 import { startScheduler } from "@dev/testing/scheduling-phone";
 import { createTestAccount, TEST_EMAIL } from "@dev/testing/test-account";
@@ -9,6 +9,7 @@ import { describe, expect, it, vi } from "vitest";
 const anna = buildContact({ birth_day: 12, birth_month: 5, birth_year: 1990 });
 const jonas = buildContact({ name: "Jonas Weber", birth_day: 8, birth_month: 8, birth_year: 1986 });
 const addJonasEdit = { type: "contact", record: jonas };
+const OVERLONG_TEXT = "x".repeat(400);
 const JONAS_TEXT = "Jonas turns 40 today";
 
 async function startPhone(gateway = createFakePushGateway()) {
@@ -87,6 +88,20 @@ describe("the schedule upload", () => {
 
     expect(phone.sync.getState().pendingCount).toBe(2);
     expect(listStoredTexts(account)).toContain(JONAS_TEXT);
+  });
+
+  it.each([
+    { type: "contact", record: { ...anna, name: OVERLONG_TEXT } },
+    { type: "occasion", record: buildOccasion({ contact_id: anna.id, title: OVERLONG_TEXT }) },
+  ])("leaves out a $type whose text the server has rejected", async (invalidEdit) => {
+    const { phone, account } = await startPhone();
+    const occasionEdit = { type: "occasion", record: buildOccasion({ contact_id: anna.id }) };
+
+    phone.applyEdits(invalidEdit, occasionEdit, addJonasEdit);
+    await phone.waitForReport();
+
+    expect(listStoredTexts(account)).toContain(JONAS_TEXT);
+    expect(listStoredTexts(account).join()).not.toContain(OVERLONG_TEXT);
   });
 
   it("is repeated after a pull when its revision was stale", async () => {

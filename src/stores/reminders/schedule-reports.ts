@@ -2,12 +2,14 @@ import type { QueryObserverResult } from "@tanstack/react-query";
 import type { StoreApi } from "zustand/vanilla";
 import { shallow } from "zustand/vanilla/shallow";
 import { createI18n } from "@/i18n/create-i18n";
+import type { ReminderRecords } from "@/logic/reminders";
 import { buildCoverage, buildScheduledReminders, planSchedule } from "@/logic/schedule";
 import { getErrorBody } from "@/services/api/api-error";
 import { startBackgroundQuery } from "@/services/api/background-query";
 import { isTransientError } from "@/services/api/query-client";
 import type { CrashReporter } from "@/services/crash-reports/crash-reporter";
 import type { LocalSchedule } from "@/services/notifications/local-schedule";
+import type { RejectedChange } from "@/services/sync/rejected-changes";
 import { throwIfAborted } from "@/services/sync/sync-requests";
 import type { AppStores } from "../app-stores";
 import type { SchedulerState } from "./scheduler-state";
@@ -18,9 +20,26 @@ interface Report {
   revision: number;
 }
 
+/** Reminder texts quote names and titles, so a rejected one would invalidate the whole upload. */
+function omitRecordsWithRejectedText(
+  records: ReminderRecords,
+  rejectedChanges: readonly RejectedChange[],
+): ReminderRecords {
+  const rejectedRecords = new Set(
+    rejectedChanges
+      .filter(({ field }) => field === "name" || field === "title")
+      .map(({ change }) => change.record),
+  );
+  return {
+    ...records,
+    contacts: records.contacts.filter((contact) => !rejectedRecords.has(contact)),
+    occasions: records.occasions.filter((occasion) => !rejectedRecords.has(occasion)),
+  };
+}
+
 /** Renews this phone's coverage, and uploads the reminders only if the server lacks them. */
 async function sendReport(
-  { api, waitForSyncAttempt }: AppStores,
+  { api, sync, waitForSyncAttempt }: AppStores,
   { schedule, revision }: Report,
   signal: AbortSignal,
 ): Promise<null> {
@@ -28,13 +47,14 @@ async function sendReport(
   await waitForSyncAttempt();
   throwIfAborted(signal);
 
-  const plan = planSchedule(schedule.records, schedule.plannedAt);
+  const records = omitRecordsWithRejectedText(schedule.records, sync.getState().rejectedChanges);
+  const plan = planSchedule(records, schedule.plannedAt);
   const coverage = buildCoverage(plan, schedule.coverage?.scheduledUntil ?? null);
   try {
     await api.renewCoverage(coverage, signal);
   } catch (error) {
     if (signal.aborted || getErrorBody(error)?.code !== "schedule_outdated") throw error;
-    const reminders = buildScheduledReminders(plan, createI18n(schedule.records.settings.locale).t);
+    const reminders = buildScheduledReminders(plan, createI18n(records.settings.locale).t);
     await api.replaceSchedule({ revision, reminders, coverage }, signal);
   }
   return null;
