@@ -52,7 +52,7 @@ const styles = StyleSheet.create({
   text: { flex: 1 },
   header: {
     flexDirection: "row",
-    flexWrap: "wrap",
+    flexWrap: "wrap-reverse",
     justifyContent: "space-between",
     columnGap: SPACE.sm,
   },

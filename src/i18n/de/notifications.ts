@@ -32,7 +32,7 @@ export const notifications: Translations["notifications"] = {
     laterTitle: "Danach",
     later: {
       when_inactive:
-        "Eine letzte Mitteilung bittet dich, Dearday zu öffnen. Zur Sicherheit kommen schon E-Mails, wenn du die App bis zum {{date}} nicht öffnest.",
+        "Eine letzte Mitteilung bittet dich, Dearday zu öffnen. Öffnest du die App bis zum {{date}} nicht, erinnern wir dich zur Sicherheit auch per E-Mail.",
       always:
         "Eine letzte Mitteilung bittet dich, Dearday zu öffnen. Deine E-Mails kommen unabhängig von diesem Handy.",
       never:
@@ -52,7 +52,10 @@ export const notifications: Translations["notifications"] = {
   },
   email: {
     title: "Auch per E-Mail",
-    address: "Sie gehen an {{email}}, bis zu 13 Monate nachdem du Dearday zuletzt geöffnet hast.",
+    address:
+      "E-Mails gehen an {{email}}, bis zu 13 Monate nachdem du Dearday zuletzt geöffnet hast.",
+    withoutPermission:
+      "Solange sich keines deiner Handys melden kann, kommt jede Erinnerung per E-Mail.",
     offline: "Deine E-Mail-Erinnerungen werden aktualisiert, sobald du wieder online bist.",
     failed: "Deine E-Mail-Erinnerungen sind noch nicht aktualisiert. Wir versuchen es wieder.",
   },

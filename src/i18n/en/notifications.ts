@@ -7,7 +7,8 @@ export const notifications = {
     },
     denied: {
       title: "Notifications are off",
-      message: "This phone can’t alert you. Allow notifications for Dearday in its settings.",
+      message:
+        "This phone can’t alert you. Allow Dearday’s notifications in your phone’s settings.",
     },
     undetermined: {
       title: "Notifications aren’t on yet",
@@ -28,7 +29,7 @@ export const notifications = {
     laterTitle: "After that",
     later: {
       when_inactive:
-        "A last notification asks you to open Dearday. To be safe, e-mails already start if you haven’t opened it by {{date}}.",
+        "A last notification asks you to open Dearday. To be safe, e-mails start earlier if you haven’t opened it by {{date}}.",
       always:
         "A last notification asks you to open Dearday. Your e-mails don’t depend on this phone.",
       never: "A last notification asks you to open Dearday. Until you do, no reminder reaches you.",
@@ -48,6 +49,7 @@ export const notifications = {
   email: {
     title: "Also by e-mail",
     address: "Sent to {{email}}, for up to 13 months after you last opened Dearday.",
+    withoutPermission: "While none of your phones can alert you, every reminder comes by e-mail.",
     offline: "Your e-mail reminders will be updated when you’re back online.",
     failed: "Your e-mail reminders couldn’t be updated yet. We’ll try again.",
   },

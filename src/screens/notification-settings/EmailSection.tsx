@@ -5,6 +5,7 @@ import { useStore } from "zustand";
 import { ChoiceList } from "@/components/ui/ChoiceList";
 import { IconLabel } from "@/components/ui/IconLabel";
 import { SectionHeader } from "@/components/ui/SectionHeader";
+import { useNotificationPermission } from "@/hooks/use-notification-permission";
 import { useSettings } from "@/hooks/use-records";
 import { useReminderScheduler } from "@/hooks/use-reminder-scheduler";
 import { useSaveSettings } from "@/hooks/use-save-settings";
@@ -45,6 +46,8 @@ export function EmailSection(): ReactNode {
   const { email_reminders: selectedMode } = useSettings();
   const email = useSession((session) => session.email);
   const saveSettings = useSaveSettings();
+  const { permission } = useNotificationPermission();
+  const lacksPermission = permission === "denied" || permission === "undetermined";
   return (
     <>
       <SectionHeader title={t("notifications.email.title")} />
@@ -59,6 +62,12 @@ export function EmailSection(): ReactNode {
       />
       <View style={styles.footnotes}>
         <ReportProblem />
+        {selectedMode === "when_inactive" && lacksPermission && (
+          <IconLabel
+            icon="notifications-off-outline"
+            label={t("notifications.email.withoutPermission")}
+          />
+        )}
         {selectedMode !== "never" && (
           <IconLabel icon="mail-outline" label={t("notifications.email.address", { email })} />
         )}

@@ -25,6 +25,7 @@ export function TestNotificationRow(): ReactNode {
     <ListRow
       icon="paper-plane-outline"
       title={t("notifications.test.send")}
+      accessory={null}
       disabled={isPending}
       onPress={() => sendNotification()}
     />
