@@ -1,4 +1,5 @@
 import { format } from "node:util";
+import { timeoutManager } from "@tanstack/react-query";
 import { configure } from "@testing-library/react-native";
 import { AppState, DeviceEventEmitter, Dimensions, Platform } from "react-native";
 import { WINDOW_SIZE } from "./screen-metrics";
@@ -33,6 +34,14 @@ delete Intl.PluralRules;
 delete Intl.RelativeTimeFormat;
 delete Intl.Segmenter;
 delete Intl.ListFormat;
+
+// react-query drops unused data after five minutes. Those timers must not keep Jest from exiting.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
+  clearInterval: (timer) => clearInterval(timer),
+});
 
 configure({ asyncUtilTimeout: 15_000 });
 
