@@ -20,6 +20,13 @@ describe("FORMATS", () => {
     expect(FORMATS[locale].formatPrice(104_490)).toBe(expected);
   });
 
+  it.each([
+    ["en", 2000, "20"],
+    ["de", 4490, "44,90"],
+  ])("writes an amount in %s of %i cents", (locale, cents, expected) => {
+    expect(FORMATS[locale].formatAmount(cents)).toBe(expected);
+  });
+
   it.each(["America/Bogota", "Pacific/Auckland"])("keeps the calendar day in %s", async (zone) => {
     vi.stubEnv("TZ", zone);
     vi.resetModules();

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Badge } from "@/components/ui/Badge";
 import { ListRow } from "@/components/ui/ListRow";
 import { useFormats } from "@/hooks/use-formats";
+import { useIsNarrowLayout } from "@/hooks/use-is-narrow-layout";
 import { getYear } from "@/logic/dates";
 import type { Draft, Gift, GiftStatus, Occasion } from "@/logic/records";
 import { getOccasionTitle } from "@/logic/reminder-texts";
@@ -23,6 +24,7 @@ interface GiftRowProps {
 
 export function GiftRow({ gift, occasion, onPress }: GiftRowProps): ReactNode {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowLayout();
   const { formatPrice } = useFormats();
   const occasionTitle = occasion ? getOccasionTitle(t, occasion) : "";
   const year = gift.occurrence_date === null ? "" : getYear(gift.occurrence_date);
@@ -30,7 +32,7 @@ export function GiftRow({ gift, occasion, onPress }: GiftRowProps): ReactNode {
   const details = [`${occasionTitle} ${year}`.trim(), price].filter(Boolean).join(" · ");
   return (
     <ListRow
-      leading={<ProductImage productId={gift.product_id} variant="thumbnail" />}
+      leading={!isNarrow && <ProductImage productId={gift.product_id} variant="thumbnail" />}
       title={gift.title}
       titleVariant="bodyStrong"
       maxTitleLines={2}

@@ -13,6 +13,7 @@ import { FormTextField } from "@/components/ui/FormTextField";
 import { ListRow } from "@/components/ui/ListRow";
 import { WrappingRow } from "@/components/ui/WrappingRow";
 import { useFormats } from "@/hooks/use-formats";
+import { useIsNarrowLayout } from "@/hooks/use-is-narrow-layout";
 import { useRecords } from "@/hooks/use-records";
 import { useSaveEdits } from "@/hooks/use-save-edits";
 import { buildDeleteEdits } from "@/logic/edits";
@@ -29,6 +30,7 @@ interface GiftSheetProps extends SheetVisibility {
 
 export function GiftSheet({ contact, gift, isOpen, onClose }: GiftSheetProps): ReactNode {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowLayout();
   const { formatAmount } = useFormats();
   const navigation = useNavigation();
   const saveEdits = useSaveEdits();
@@ -86,9 +88,10 @@ export function GiftSheet({ contact, gift, isOpen, onClose }: GiftSheetProps): R
       ) : (
         <Card>
           <ListRow
-            leading={<ProductImage productId={productId} variant="thumbnail" />}
+            leading={!isNarrow && <ProductImage productId={productId} variant="thumbnail" />}
             title={gift.title}
-            titleVariant="bodyStrong"
+            titleVariant={isNarrow ? "smallStrong" : "bodyStrong"}
+            maxTitleLines={3}
             subtitle={[gift.partner, t("giftHistory.viewProduct")].filter(Boolean).join(" · ")}
             onPress={handleSubmit((values) => {
               saveGift(values);

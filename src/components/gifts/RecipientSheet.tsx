@@ -12,6 +12,7 @@ import { ListRow } from "@/components/ui/ListRow";
 import { SearchBox } from "@/components/ui/SearchBox";
 import { ThemedText } from "@/components/ui/ThemedText";
 import { useFormats } from "@/hooks/use-formats";
+import { useIsNarrowLayout } from "@/hooks/use-is-narrow-layout";
 import { useRecords } from "@/hooks/use-records";
 import { useToday } from "@/hooks/use-today";
 import { getNextOccurrenceByContactId } from "@/logic/occasions";
@@ -34,6 +35,7 @@ function RecipientList({
   onClose,
 }: RecipientSheetProps): ReactNode {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowLayout();
   const { formatShortDayMonth } = useFormats();
   const records = useRecords();
   const today = useToday();
@@ -57,13 +59,16 @@ function RecipientList({
         <ListRow
           role="radio"
           aria-checked={isSelected}
-          leading={<ContactAvatar contact={contact} />}
+          leading={!isNarrow && <ContactAvatar contact={contact} />}
           title={contact.name}
           titleVariant="bodyStrong"
+          maxTitleLines={2}
           subtitle={
-            occurrence
-              ? `${getOccasionTitle(t, occurrence.occasion)} · ${formatShortDayMonth(occurrence.date)}`
-              : t(`labels.relation.${contact.relation}`)
+            <ThemedText variant="small" color="textSecondary" numberOfLines={1}>
+              {occurrence
+                ? `${getOccasionTitle(t, occurrence.occasion)} · ${formatShortDayMonth(occurrence.date)}`
+                : t(`labels.relation.${contact.relation}`)}
+            </ThemedText>
           }
           accessory={isSelected ? <Icon name="checkmark-circle" color="accent" /> : null}
           onPress={() => selectContact(contact)}
@@ -85,7 +90,7 @@ function RecipientList({
           onClear && query === "" ? (
             <Card style={styles.clearCard}>
               <ListRow
-                leading={<IconCircle icon="people-outline" />}
+                leading={!isNarrow && <IconCircle icon="people-outline" />}
                 title={t("giftIdeas.recipient.nobody")}
                 accessory={null}
                 onPress={() => selectContact(null)}

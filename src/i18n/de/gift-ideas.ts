@@ -16,18 +16,19 @@ export const giftIdeas: Translations["giftIdeas"] = {
   },
   recipient: {
     title: "Für wen suchst du?",
-    hint: "Wähle jemanden für passende Ideen",
+    hint: "So passen die Ideen besser",
     name: "Für {{name}}",
     nameAndAge: "Für {{name}}, {{age}}",
     changeHint: "Wählt eine andere Person",
-    search: "Kontakte durchsuchen",
-    nobody: "Für niemand Bestimmten",
+    search: "Name suchen",
+    nobody: "Niemand Bestimmtes",
     noMatch: "Niemand passt zu „{{query}}“.",
   },
   notes: { title: "Notizen zu {{name}}", quote: "„{{text}}“" },
   filters: {
     all: "Filter",
     budget: "Budget",
+    priceRange: "Preisspanne",
     min: "Mindestpreis in €",
     max: "Höchstpreis in €",
     age: "Alter",
@@ -43,15 +44,15 @@ export const giftIdeas: Translations["giftIdeas"] = {
     apply: "Geschenke zeigen",
   },
   budget: {
-    unlimited: "Jeder Preis",
+    unlimited: "Preis egal",
     upTo: "Bis {{max}} €",
     from: "Ab {{min}} €",
     range: "{{min}}–{{max}} €",
   },
   empty: {
     title: "Nichts gefunden – erweitere deine Preisspanne",
-    message: "Auch ein anderes Alter oder eine andere Kategorie kann helfen.",
-    anyPrice: "Jeden Preis zeigen",
+    message: "Oder ändere die anderen Filter.",
+    anyPrice: "Alle Preise zeigen",
   },
   exhausted: {
     title: "Du hast alle Treffer gesehen",
@@ -64,7 +65,7 @@ export const giftIdeas: Translations["giftIdeas"] = {
     message: "Deine Kontakte, Notizen und gemerkten Ideen sind weiter da.",
   },
   failed: {
-    title: "Geschenke konnten nicht geladen werden",
-    message: "Bei uns ist etwas schiefgegangen. Versuche es gleich noch einmal.",
+    title: "Laden fehlgeschlagen",
+    message: "Der Fehler liegt bei uns.",
   },
 };

@@ -23,13 +23,13 @@ export const product: Translations["product"] = {
   discontinued: {
     title: "Nicht mehr erhältlich",
     message: "Der Shop hat dieses Produkt aus dem Sortiment genommen.",
-    findOther: "Anderes Geschenk finden",
+    findOther: "Weitersuchen",
   },
   order: {
     title: "Hast du bestellt?",
     alertHint: "Wenn ja, erinnern wir dich nicht mehr an die Geschenksuche.",
     confirm: "Ja, ist bestellt",
     decline: "Noch nicht",
-    loadFailed: "Der Shop hat nicht geladen",
+    loadFailed: "Der Shop lädt nicht",
   },
 };

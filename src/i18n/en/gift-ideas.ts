@@ -26,6 +26,7 @@ export const giftIdeas = {
   filters: {
     all: "Filters",
     budget: "Budget",
+    priceRange: "Price range",
     min: "Minimum in €",
     max: "Maximum in €",
     age: "Age",
@@ -48,12 +49,12 @@ export const giftIdeas = {
   },
   empty: {
     title: "Nothing matches — widen your price range",
-    message: "A different age or category can also turn up more.",
+    message: "Or try another age or category.",
     anyPrice: "Show any price",
   },
   exhausted: {
     title: "You’ve seen every match",
-    message: "Take another look from the top, or try other filters.",
+    message: "Take another look, or try other filters.",
     restart: "Start again",
   },
   changeFilters: "Change filters",
@@ -63,6 +64,6 @@ export const giftIdeas = {
   },
   failed: {
     title: "Couldn’t load gifts",
-    message: "Something went wrong on our side. Try again in a moment.",
+    message: "Something went wrong on our side.",
   },
 };

@@ -20,7 +20,7 @@ export const product = {
   shopUnavailable: "Shop unavailable — try later",
   discontinued: {
     title: "No longer sold",
-    message: "The shop has taken this product off its shelves.",
+    message: "The shop no longer lists this product.",
     findOther: "Find another gift",
   },
   order: {

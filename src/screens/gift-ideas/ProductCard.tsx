@@ -9,6 +9,7 @@ import { IconButton } from "@/components/ui/IconButton";
 import { ThemedText } from "@/components/ui/ThemedText";
 import { Touchable } from "@/components/ui/Touchable";
 import { useFormats } from "@/hooks/use-formats";
+import { useIsNarrowLayout } from "@/hooks/use-is-narrow-layout";
 import type { PurchaseStatus } from "@/logic/gifts";
 import type { Product } from "@/logic/records";
 import { ICON_SIZE, RADIUS, SPACE } from "@/theme/metrics";
@@ -32,6 +33,7 @@ export function ProductCard({
   onOpenActions,
 }: ProductCardProps): ReactNode {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowLayout();
   const { colors } = useTheme();
   const price = useFormats().formatPrice(product.price_cents);
   const statusLabel = purchaseStatus && t(`giftIdeas.purchaseStatus.${purchaseStatus}`);
@@ -52,7 +54,7 @@ export function ProductCard({
         </View>
         <View style={[styles.fill, styles.text]}>
           <View style={styles.fill}>
-            <ThemedText variant="smallStrong" numberOfLines={2}>
+            <ThemedText variant="smallStrong" numberOfLines={isNarrow ? 3 : 2}>
               {product.title}
             </ThemedText>
           </View>

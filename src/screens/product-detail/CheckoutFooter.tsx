@@ -2,7 +2,6 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { RecipientSheet } from "@/components/gifts/RecipientSheet";
 import { Button } from "@/components/ui/Button";
-import { ThemedText } from "@/components/ui/ThemedText";
 import { useSheet } from "@/hooks/use-sheet";
 import type { Recipient } from "@/logic/gifts";
 import type { Contact, Product } from "@/logic/records";
@@ -32,9 +31,6 @@ export function CheckoutFooter({
           onPress={() => sheet.openSheet()}
         />
       )}
-      <ThemedText variant="small" color="textSecondary" align="center">
-        {t("product.partnerNotice", { partner: product.partner })}
-      </ThemedText>
       <RecipientSheet
         isOpen={sheet.isOpen}
         onClose={sheet.closeSheet}

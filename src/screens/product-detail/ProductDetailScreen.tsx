@@ -11,6 +11,7 @@ import { ScreenHeader } from "@/components/ui/ScreenHeader";
 import { ScrollBody } from "@/components/ui/ScrollBody";
 import { StatusView } from "@/components/ui/StatusView";
 import { useBudget } from "@/hooks/use-budget";
+import { useIsNarrowLayout } from "@/hooks/use-is-narrow-layout";
 import { useIsOnline } from "@/hooks/use-is-online";
 import { useProduct } from "@/hooks/use-product";
 import { getRecipientIds, useRecipient } from "@/hooks/use-recipient";
@@ -22,6 +23,7 @@ import { getErrorBody } from "@/services/api/api-error";
 import { SPACE } from "@/theme/metrics";
 import { AddressCard } from "./AddressCard";
 import { CheckoutFooter } from "./CheckoutFooter";
+import { PartnerNotice } from "./PartnerNotice";
 import { ProductOverview } from "./ProductOverview";
 import { ProductSkeleton } from "./ProductSkeleton";
 
@@ -30,6 +32,7 @@ export function ProductDetailScreen({
   route: { params },
 }: StackScreenProps<"ProductDetail">): ReactNode {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowLayout();
   const { generateId } = useServices();
   const isOnline = useIsOnline();
   const query = useProduct(params.productId);
@@ -94,12 +97,16 @@ export function ProductDetailScreen({
       </ScreenHeader>
       {product ? (
         <ScrollBody
+          contentContainerStyle={styles.content}
           footer={
-            <CheckoutFooter
-              product={product}
-              recipient={recipient}
-              onSelectRecipient={selectRecipient}
-            />
+            <>
+              <CheckoutFooter
+                product={product}
+                recipient={recipient}
+                onSelectRecipient={selectRecipient}
+              />
+              {!isNarrow && <PartnerNotice partner={product.partner} />}
+            </>
           }
         >
           <ProductOverview
@@ -109,6 +116,7 @@ export function ProductDetailScreen({
             onFindSimilar={() => findSimilarProducts(product)}
           />
           {recipient && <AddressCard contact={recipient.contact} />}
+          {isNarrow && <PartnerNotice partner={product.partner} />}
         </ScrollBody>
       ) : (
         <ScrollBody>{renderStatus()}</ScrollBody>
@@ -125,5 +133,6 @@ export function ProductDetailScreen({
 }
 
 const styles = StyleSheet.create({
+  content: { gap: SPACE.md },
   bookmark: { marginRight: -SPACE.md },
 });

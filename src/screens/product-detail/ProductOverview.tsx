@@ -86,6 +86,6 @@ export function ProductOverview({
 }
 
 const styles = StyleSheet.create({
-  overview: { gap: SPACE.md, marginBottom: SPACE.md },
+  overview: { gap: SPACE.md },
   priceRow: { justifyContent: "space-between", rowGap: 0 },
 });

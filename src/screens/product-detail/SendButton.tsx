@@ -4,6 +4,7 @@ import { Banner } from "@/components/ui/Banner";
 import { BottomSheet } from "@/components/ui/BottomSheet";
 import { Button } from "@/components/ui/Button";
 import { useCheckout } from "@/hooks/use-checkout";
+import { useIsNarrowLayout } from "@/hooks/use-is-narrow-layout";
 import { useIsOnline } from "@/hooks/use-is-online";
 import { useSheet } from "@/hooks/use-sheet";
 import type { Recipient } from "@/logic/gifts";
@@ -19,6 +20,7 @@ interface SendButtonProps {
 /** Opens the checkout. When the recipient has no address, it first offers to add one. */
 export function SendButton({ product, recipient }: SendButtonProps): ReactNode {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowLayout();
   const isOnline = useIsOnline();
   const { isOpening, hasFailed, startCheckout } = useCheckout(product);
   const missingAddressSheet = useSheet();
@@ -53,7 +55,7 @@ export function SendButton({ product, recipient }: SendButtonProps): ReactNode {
         <Banner severity="error" icon="storefront-outline" title={t("product.shopUnavailable")} />
       )}
       <Button
-        icon="paper-plane-outline"
+        icon={isNarrow ? undefined : "paper-plane-outline"}
         label={t("product.send", { name })}
         isLoading={isOpening}
         disabled={!isOnline}
