@@ -1,0 +1,37 @@
+import type { Locator, Page } from "@playwright/test";
+import type { TFunction } from "i18next";
+import type { Contact } from "@/logic/records";
+import { openDrawerEntry } from "./navigation";
+
+export async function pressButton(page: Page, name: string): Promise<void> {
+  await page.getByRole("button", { name, exact: true }).last().click();
+}
+
+/** The product cards of the visible grid. Each is named "title, partner, price". */
+export function getProductCards(page: Page): Locator {
+  return page.getByTestId("product-grid").getByRole("button", { name: /, .*€/ });
+}
+
+export async function openContact(page: Page, t: TFunction, { name }: Contact): Promise<void> {
+  await openDrawerEntry(page, t, "contacts");
+  await page.getByRole("searchbox").fill(name);
+  await page.getByRole("button", { name }).first().click();
+}
+
+export async function openGiftIdeas(page: Page, t: TFunction, contact: Contact): Promise<void> {
+  await openContact(page, t, contact);
+  await pressButton(page, t("contactDetail.findGift"));
+  await getProductCards(page).first().waitFor();
+}
+
+export async function submitBudget(
+  page: Page,
+  t: TFunction,
+  min: string,
+  max: string,
+): Promise<void> {
+  await pressButton(page, t("giftIdeas.filters.all"));
+  await page.getByRole("textbox", { name: t("giftIdeas.filters.min") }).fill(min);
+  await page.getByRole("textbox", { name: t("giftIdeas.filters.max") }).fill(max);
+  await pressButton(page, t("giftIdeas.filters.apply"));
+}
