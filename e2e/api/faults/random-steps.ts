@@ -32,13 +32,13 @@ export type Step = { phoneIndex: number } & (
 );
 
 const editArbitrary = fc.record<EditChoice>({
-  // Few records and many edits, so that phones often change the same record.
+  // Most edits change the oldest contact or note, so that conflicts are frequent.
   action: fc.oneof(
     { weight: 6, arbitrary: fc.constantFrom("editContact", "editNote") },
     { weight: 3, arbitrary: fc.constantFrom("addContact", "addNote", "deleteNote", "restoreNote") },
     { weight: 1, arbitrary: fc.constantFrom("addNote", "deleteContact") },
   ),
-  targetIndex: fc.nat(),
+  targetIndex: fc.constantFrom(0, 0, 0, 1, 2),
 });
 
 const faultArbitrary: fc.Arbitrary<RequestFault> = fc.oneof(
@@ -47,7 +47,7 @@ const faultArbitrary: fc.Arbitrary<RequestFault> = fc.oneof(
     arbitrary: fc.record({ type: fc.constantFrom("none", "lostRequest", "lostResponse") }),
   },
   {
-    weight: 1,
+    weight: 2,
     arbitrary: fc.record({ type: fc.constant("editBeforeResponse"), edit: editArbitrary }),
   },
 );
@@ -73,6 +73,12 @@ const stepArbitrary = fc.oneof(
   { weight: 1, arbitrary: createStepArbitrary("replaceSession") },
 );
 
+const INITIAL_STEPS: Step[] = [
+  { type: "setClock", phoneIndex: 0, offsetMinutes: 4 },
+  { type: "setClock", phoneIndex: 1, offsetMinutes: 60 },
+];
+
 export function generateSteps(seed: number): Step[] {
-  return fc.sample(stepArbitrary, { seed, numRuns: STEP_COUNT, unbiased: true });
+  const randomSteps = fc.sample(stepArbitrary, { seed, numRuns: STEP_COUNT, unbiased: true });
+  return [...INITIAL_STEPS, ...randomSteps];
 }

@@ -1,7 +1,8 @@
 import { buildRecords } from "@dev/builders";
 import type { TestPhone } from "@dev/testing/test-phone";
-import type { Change, Records } from "@/logic/records";
-import { createAccount, pullAllChanges } from "../../support/accounts";
+import type { Change, Edit, Records } from "@/logic/records";
+import type { Schemas } from "@/services/api/api";
+import { type Account, createAccount, pullAllChanges } from "../../support/accounts";
 import {
   readServerRecords,
   reconnectPhone,
@@ -11,75 +12,87 @@ import {
   startPhone,
 } from "../../support/phones";
 import type { Stack } from "../../support/stack";
-import { createEditHistory, type EditHistory } from "./edit-history";
+import { createEditHistory } from "./edit-history";
 import { ANNA } from "./fixtures";
 import { PHONE_COUNT, type RequestFault, type Step } from "./random-steps";
 
 export interface SimulationResult {
-  history: EditHistory;
-  /** The changes that the server applied, whether or not its response arrived. */
-  appliedChanges: Change[];
+  lastEdits: Edit[];
+  /** Each change that reached the server, whether or not the response reached the phone. */
+  receivedChanges: { change: Change; status: Schemas["ChangeStatus"] }[];
+  /** The texts that reappeared on a phone after its user had overwritten or deleted them. */
+  revertedTexts: string[];
   /** The records on both sides after each attempt that ended with the status `saved`. */
   savedStates: { phone: Records; server: Records }[];
   /** The state after all phones have synced without faults. */
   final: { phones: Records[]; server: Records; serverChanges: Change[] };
 }
 
+async function startOfflinePhones(stack: Stack, account: Account): Promise<TestPhone[]> {
+  const phones: TestPhone[] = [];
+  while (phones.length < PHONE_COUNT) phones.push(await startPhone(stack, account));
+  for (const phone of phones) phone.setOnline(false);
+  return phones;
+}
+
 /** Runs `steps` in order. A phone is online only during its own step, so no timer affects the run. */
 export async function runSimulation(stack: Stack, steps: Step[]): Promise<SimulationResult> {
   const account = await createAccount(stack, buildRecords({ contacts: [ANNA] }));
-  const history = createEditHistory();
-  const appliedChanges: Change[] = [];
+  const phones = await startOfflinePhones(stack, account);
+  const history = createEditHistory(phones);
+  const receivedChanges: SimulationResult["receivedChanges"] = [];
+  const revertedTexts: string[] = [];
   const savedStates: SimulationResult["savedStates"] = [];
   const pushes: RequestInit[] = [];
-  const phones: TestPhone[] = [];
 
   async function deliverPush(push: RequestInit): Promise<Response> {
     const response = await fetch(`${stack.server.url}/sync`, push);
     if (!response.ok) return response;
     const { changes } = JSON.parse(push.body as string);
     const { results } = await response.clone().json();
-    appliedChanges.push(...changes.filter((_, index) => results[index].status === "applied"));
+    receivedChanges.push(
+      ...changes.map((change, index) => ({ change, status: results[index].status })),
+    );
     return response;
   }
 
-  async function sendWithFault(
-    phone: TestPhone,
-    request: Request,
-    fault?: RequestFault,
-  ): Promise<Response> {
-    const { method, headers } = request;
-    const push = method === "PUT" ? { method, headers, body: await request.text() } : null;
-    if (push) pushes.push(push);
-    if (fault?.type === "lostRequest") throw new TypeError("simulated lost request");
-    const response = await (push ? deliverPush(push) : sendRequest(request));
-    if (fault?.type === "lostResponse") throw new TypeError("simulated lost response");
-    if (fault?.type === "editBeforeResponse") history.applyEdit(phone, fault.edit);
-    return response;
-  }
-
-  function setFaults(phone: TestPhone, faults: readonly RequestFault[]): void {
+  /** Applies one of `faults` to each of the phone's next requests. */
+  function setFaults(phoneIndex: number, faults: readonly RequestFault[]): void {
     const remainingFaults = [...faults];
-    phone.services.fetch = (request) => sendWithFault(phone, request, remainingFaults.shift());
+    phones[phoneIndex].services.fetch = async (request) => {
+      const fault = remainingFaults.shift();
+      const { method, headers } = request;
+      const push = method === "PUT" ? { method, headers, body: await request.text() } : null;
+      if (push) pushes.push(push);
+      if (fault?.type === "lostRequest") throw new TypeError("simulated lost request");
+      const response = await (push ? deliverPush(push) : sendRequest(request));
+      if (fault?.type === "lostResponse") throw new TypeError("simulated lost response");
+      if (fault?.type === "editBeforeResponse") history.applyEdit(phoneIndex, fault.edit);
+      return response;
+    };
   }
 
-  async function syncPhone(phone: TestPhone, faults: readonly RequestFault[]): Promise<void> {
-    setFaults(phone, faults);
+  async function syncPhone(phoneIndex: number, faults: readonly RequestFault[]): Promise<void> {
+    const phone = phones[phoneIndex];
+    setFaults(phoneIndex, faults);
     await reconnectPhone(phone);
     const isSaved = phone.sync.getState().status === "saved";
     phone.setOnline(false);
-    if (isSaved)
+    revertedTexts.push(...history.listRevertedTexts(phoneIndex));
+    if (isSaved) {
       savedStates.push({ phone: phone.getRecords(), server: await readServerRecords(account) });
+    }
   }
 
   async function runStep(step: Step): Promise<void> {
-    const phone = phones[step.phoneIndex];
+    const { phoneIndex } = step;
+    const phone = phones[phoneIndex];
     switch (step.type) {
       case "edit":
-        history.applyEdit(phone, step.edit);
+        history.applyEdit(phoneIndex, step.edit);
         break;
       case "sync":
-        await syncPhone(phone, step.faults);
+        await syncPhone(phoneIndex, step.faults);
         break;
       case "replayPush":
         if (pushes.length > 0) await deliverPush(pushes[step.pushIndex % pushes.length]);
@@ -88,10 +101,10 @@ export async function runSimulation(stack: Stack, steps: Step[]): Promise<Simula
         phone.services.clock.getTime = () => Date.now() + step.offsetMinutes * 60_000;
         break;
       case "restart":
-        phones[step.phoneIndex] = await phone.restart();
+        phones[phoneIndex] = await phone.restart();
         break;
       case "replaceSession":
-        setFaults(phone, []);
+        setFaults(phoneIndex, []);
         await revokeSession(phone);
         await reconnectPhone(phone);
         await signInPhone(stack, phone, account.email);
@@ -100,19 +113,14 @@ export async function runSimulation(stack: Stack, steps: Step[]): Promise<Simula
     }
   }
 
-  while (phones.length < PHONE_COUNT) {
-    const phone = await startPhone(stack, account);
-    phone.setOnline(false);
-    phones.push(phone);
-  }
   for (const step of steps) await runStep(step);
   // The first round uploads everything, and the second distributes it.
-  for (const phone of [...phones, ...phones]) await syncPhone(phone, []);
+  for (const phoneIndex of [...phones.keys(), ...phones.keys()]) await syncPhone(phoneIndex, []);
 
   const final = {
     phones: phones.map((phone) => phone.getRecords()),
     server: await readServerRecords(account),
     serverChanges: await pullAllChanges(account.api),
   };
-  return { history, appliedChanges, savedStates, final };
+  return { lastEdits: history.listLastEdits(), receivedChanges, revertedTexts, savedStates, final };
 }
