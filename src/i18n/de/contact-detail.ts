@@ -9,7 +9,7 @@ export const contactDetail: Translations["contactDetail"] = {
     title: "Anlässe",
     add: "Anlass hinzufügen",
     emptyTitle: "Noch keine Anlässe",
-    emptyMessage: "Trag den Geburtstag oder einen anderen wichtigen Tag ein.",
+    emptyMessage: "Trag einen wichtigen Tag ein.",
     yearly: "Jährlich",
     yearlySince: "Seit {{year}}",
     yearlyFrom: "Jährlich ab {{year}}",

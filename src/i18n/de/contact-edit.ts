@@ -7,7 +7,6 @@ export const contactEdit: Translations["contactEdit"] = {
   relation: "Beziehung",
   birthday: "Geburtstag",
   clearBirthday: "Geburtstag entfernen",
-  callFrequency: "An Anrufe erinnern",
   date: { monthDay: "Tag und Monat", year: "Jahr", optionalYear: "Jahr (optional)" },
   deleted: {
     title: "Auf einem anderen Handy gelöscht",

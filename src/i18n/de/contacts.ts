@@ -14,7 +14,7 @@ export const contacts: Translations["contacts"] = {
   },
   delete: {
     title: "{{name}} löschen?",
-    message: "Das lässt sich nicht rückgängig machen. Auf all deinen Handys verlierst du:",
+    message: "Das ist endgültig. Auf all deinen Handys verlierst du:",
     details: "Angaben und alle Erinnerungen",
     occasions_one: "{{count}} Anlass",
     occasions_other: "{{count}} Anlässe",

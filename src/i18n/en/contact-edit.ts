@@ -5,7 +5,6 @@ export const contactEdit = {
   relation: "Relation",
   birthday: "Birthday",
   clearBirthday: "Remove birthday",
-  callFrequency: "Remind me to call",
   date: { monthDay: "Day and month", year: "Year", optionalYear: "Year (optional)" },
   deleted: {
     title: "Deleted on another phone",

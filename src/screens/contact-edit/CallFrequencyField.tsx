@@ -10,7 +10,7 @@ import type { ContactFormValues } from "@/logic/form-schemas";
 export function CallFrequencyField(): ReactNode {
   const { t } = useTranslation();
   const { field } = useController<ContactFormValues>({ name: "call_frequency_days" });
-  const label = t("contactEdit.callFrequency");
+  const label = t("calls.frequency.title");
   return (
     <Field label={label}>
       <WrappingRow role="radiogroup" aria-label={label}>

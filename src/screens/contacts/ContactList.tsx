@@ -44,7 +44,7 @@ export function ContactList({ ref, query, noMatchView }: ContactListProps): Reac
   useFocusEffect(closeSwipedRow);
 
   const handleSwipeChange = useCallback((contactId: string, isSwiped: boolean) => {
-    // A row reports that it has closed only after the next one has begun to open.
+    // A row reports closing after the next one has reported opening.
     if (isSwiped) setSwipedContactId(contactId);
     else setSwipedContactId((currentId) => (currentId === contactId ? null : currentId));
   }, []);

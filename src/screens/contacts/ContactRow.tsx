@@ -61,6 +61,7 @@ export const ContactRow = memo(function ContactRow({
   }
 
   function openContact(): void {
+    if (isSwiped) return;
     Keyboard.dismiss();
     navigation.navigate("ContactDetail", { contactId: contact.id });
   }

@@ -66,7 +66,8 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     gap: SPACE.sm,
     paddingHorizontal: SCREEN_PADDING,
-    paddingVertical: SPACE.xs,
+    paddingTop: SPACE.xs,
+    paddingBottom: SPACE.sm,
   },
   search: { flex: 1 },
 });

@@ -57,7 +57,7 @@ export function SwipeToDelete({
       overshootRight={false}
       renderRightActions={renderDeleteButton}
       onSwipeableOpenStartDrag={() => onOpenChange(true)}
-      onSwipeableClose={() => onOpenChange(false)}
+      onSwipeableWillClose={() => onOpenChange(false)}
       childrenContainerStyle={{ backgroundColor: colors.surface }}
     >
       {children}
@@ -73,6 +73,6 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     gap: 2,
     minWidth: 64,
-    paddingHorizontal: SPACE.xs,
+    paddingHorizontal: SPACE.sm,
   },
 });
