@@ -11,7 +11,7 @@ export const settings: Translations["settings"] = {
   },
   reminderTime: "Uhrzeit",
   giftAlert: {
-    title: "Vorlauf",
+    title: "Geschenkhinweis",
     message: "Wie früh sollen wir dich daran erinnern, ein Geschenk zu suchen?",
     scope: "Gilt für neue Anlässe. Deine bisherigen behalten ihre eigene Einstellung.",
   },
