@@ -4,7 +4,7 @@ export const privacy = {
   headline: "Your people are your business",
   summary: {
     purpose: "We use your data only to run Dearday for you.",
-    advertising: "No ads, no ad tracking and no usage analytics.",
+    advertising: "No ads, ad tracking or analytics.",
     addressBook: "Only the people you pick leave your address book.",
     control: "Export or delete your data whenever you like.",
   },
@@ -14,7 +14,7 @@ export const privacy = {
       paragraphs: {
         account: {
           title: "About you",
-          text: "Your e-mail address, your name, your language, time zone and reminder settings, and when you joined and signed in.",
+          text: "Your e-mail address, name, language, time zone and reminder settings, and when you joined and signed in.",
         },
         contacts: {
           title: "About your people",

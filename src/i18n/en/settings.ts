@@ -10,7 +10,7 @@ export const settings = {
   reminderTime: "Reminder time",
   giftAlert: {
     title: "Gift alert",
-    message: "How early should we remind you to look for a gift?",
+    message: "How long before an occasion should we remind you to look for a gift?",
     scope: "Applies to new occasions. The ones you already have keep their own setting.",
   },
   notifications: {
@@ -27,7 +27,7 @@ export const settings = {
   },
   appearance: {
     title: "Appearance",
-    message: "“System” follows your phone’s light or dark mode.",
+    message: "“System” follows your phone’s setting.",
     system: "System",
     light: "Light",
     dark: "Dark",
@@ -60,8 +60,8 @@ export const settings = {
     emails: "Reminders can still reach you by e-mail. You can change that under Notifications.",
     unsentTitle_one: "{{count}} change hasn’t reached your account",
     unsentTitle_other: "{{count}} changes haven’t reached your account",
-    unsentMessage_one: "It’s only on this phone. If you sign out now, it’s lost.",
-    unsentMessage_other: "They’re only on this phone. If you sign out now, they’re lost.",
+    unsentMessage_one: "It exists only on this phone. If you sign out now, it will be lost.",
+    unsentMessage_other: "They exist only on this phone. If you sign out now, they will be lost.",
     stay: "Stay signed in",
     force: "Sign out anyway",
   },

@@ -50,7 +50,7 @@ export const sync = {
   },
   empty: {
     title: "Nothing to correct",
-    saved: "All your changes are saved in your account.",
+    saved: "All your changes are saved.",
     pending_one: "{{count}} change is waiting. We’ll send it as soon as we can.",
     pending_other: "{{count}} changes are waiting. We’ll send them as soon as we can.",
   },

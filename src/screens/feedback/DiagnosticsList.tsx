@@ -6,10 +6,15 @@ import { ThemedText } from "@/components/ui/ThemedText";
 import { DURATION_MS, SPACE } from "@/theme/metrics";
 import type { Diagnostics } from "./use-diagnostics";
 
-/** Shows every field of `diagnostics` with the value that is sent. */
+/** Shows every field of `diagnostics`. */
 export function DiagnosticsList({ diagnostics }: { diagnostics: Diagnostics }): ReactNode {
   const { t } = useTranslation();
   const fields = Object.keys(diagnostics) as (keyof Diagnostics)[];
+  const displayValues = {
+    ...diagnostics,
+    locale: t(`settings.language.${diagnostics.locale}`),
+    notification_permission: t(`settings.notifications.${diagnostics.notification_permission}`),
+  };
   return (
     <Animated.View entering={FadeIn.duration(DURATION_MS.medium)} style={styles.list}>
       {fields.map((field) => (
@@ -18,7 +23,7 @@ export function DiagnosticsList({ diagnostics }: { diagnostics: Diagnostics }): 
             {t(`feedback.diagnostics.fields.${field}`)}
           </ThemedText>
           <ThemedText variant="smallStrong" align="right" style={styles.value}>
-            {diagnostics[field]}
+            {displayValues[field]}
           </ThemedText>
         </View>
       ))}

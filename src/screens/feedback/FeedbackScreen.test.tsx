@@ -1,5 +1,5 @@
 import { buildContact } from "@dev/builders";
-import { goBack, openDrawerEntry, pressButton } from "@dev/testing/phone-actions";
+import { enterText, goBack, openDrawerEntry, pressButton } from "@dev/testing/phone-actions";
 import { renderApp } from "@dev/testing/render-app";
 import { SAFE_AREA_INSETS } from "@dev/testing/screen-metrics";
 import { act, fireEvent, screen } from "@testing-library/react-native";
@@ -20,7 +20,7 @@ function getMessageInput() {
 async function openFeedback(message = MESSAGE) {
   const app = await renderApp({ records: { contacts: [buildContact()] } });
   await navigateToFeedback();
-  fireEvent.changeText(getMessageInput(), message);
+  await enterText("Your message", message);
   return app;
 }
 
@@ -76,25 +76,22 @@ describe("diagnostics", () => {
     fireEvent(screen.getByLabelText("Include diagnostics"), "valueChange", true);
   }
 
-  const expected = {
-    app_version: "1.2.3",
-    platform: process.env.EXPO_OS,
-    os_version: "18",
-    locale: "en",
-    timezone: "Europe/Berlin",
-    notification_permission: "granted",
-    contact_count: 1,
-    pending_change_count: 0,
-  };
-
   it("are shown in full before sending", async () => {
     await openFeedback();
 
     includeDiagnostics();
 
-    const missingValues = Object.values(expected).filter(
-      (value) => !screen.queryByText(String(value)),
-    );
+    const expected = [
+      "1.2.3",
+      process.env.EXPO_OS,
+      "18",
+      "English",
+      "Europe/Berlin",
+      "On",
+      "1",
+      "0",
+    ];
+    const missingValues = expected.filter((value) => !screen.queryByText(value));
     expect(missingValues).toEqual([]);
   });
 
@@ -104,7 +101,16 @@ describe("diagnostics", () => {
 
     await sendFeedback();
 
-    expect(getStored().feedback[0].diagnostics).toEqual(expected);
+    expect(getStored().feedback[0].diagnostics).toEqual({
+      app_version: "1.2.3",
+      platform: process.env.EXPO_OS,
+      os_version: "18",
+      locale: "en",
+      timezone: "Europe/Berlin",
+      notification_permission: "granted",
+      contact_count: 1,
+      pending_change_count: 0,
+    });
   });
 
   it("are off again for the next message", async () => {
@@ -183,7 +189,7 @@ describe("a failed request", () => {
   it("stores text that was edited after a lost response", async () => {
     const { server, getStored } = await openFeedback();
     await sendWithFailure(server, "lost_response");
-    fireEvent.changeText(getMessageInput(), "And for Poland.");
+    await enterText("Your message", "And for Poland.");
 
     await sendFeedback();
 

@@ -2,9 +2,14 @@ import { useNotificationPermission } from "@/hooks/use-notification-permission";
 import { useRecords } from "@/hooks/use-records";
 import { useServices } from "@/hooks/use-services";
 import { useSyncStatus } from "@/hooks/use-sync-status";
+import type { Locale } from "@/logic/records";
 import type { Schemas } from "@/services/api/api";
+import type { NotificationPermission } from "@/services/notifications/push-gateway";
 
-export type Diagnostics = Schemas["Diagnostics"];
+export type Diagnostics = Schemas["Diagnostics"] & {
+  locale: Locale;
+  notification_permission: NotificationPermission;
+};
 
 export function useDiagnostics(): Diagnostics {
   const { device } = useServices();

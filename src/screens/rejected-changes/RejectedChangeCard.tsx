@@ -100,5 +100,5 @@ export function RejectedChangeCard({
 const styles = StyleSheet.create({
   details: { gap: SPACE.md, paddingHorizontal: SPACE.lg, paddingBottom: SPACE.lg },
   excerpt: { borderLeftWidth: 2, paddingLeft: SPACE.md },
-  button: { flexGrow: 1 },
+  button: { flexGrow: 1, minWidth: "45%" },
 });

@@ -1,6 +1,12 @@
 import { buildContact, buildNote, buildSettings } from "@dev/builders";
 import { storePendingChanges } from "@dev/store-pending-changes";
-import { goBack, openDrawerEntry, pickDateTime, pressButton } from "@dev/testing/phone-actions";
+import {
+  enterText,
+  goBack,
+  openDrawerEntry,
+  pickDateTime,
+  pressButton,
+} from "@dev/testing/phone-actions";
 import { renderApp } from "@dev/testing/render-app";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
@@ -18,7 +24,7 @@ const LONG_NAME = {
 const INVALID_SETTINGS = {
   change: { type: "settings", record: buildSettings({ default_lead_days: 61 }) },
 };
-const ALL_CLEAR = "All your changes are saved in your account.";
+const ALL_CLEAR = "All your changes are saved.";
 
 async function startWithChanges(...pendingChanges) {
   const app = await renderApp({ records: { contacts: [ANNA] } });
@@ -92,7 +98,7 @@ describe("Correct", () => {
   it("ends in the all-clear state once the correction is stored", async () => {
     await openRejectedChange(LONG_NAME);
     await pressButton("Correct");
-    fireEvent.changeText(screen.getByLabelText("Name"), "Anna Sommer");
+    await enterText("Name", "Anna Sommer");
 
     await pressButton("Save");
 

@@ -1,7 +1,13 @@
 import { buildContact, buildNote } from "@dev/builders";
-import { goBack, openDrawerEntry, pickDateTime, pressButton } from "@dev/testing/phone-actions";
+import {
+  enterText,
+  goBack,
+  openDrawerEntry,
+  pickDateTime,
+  pressButton,
+} from "@dev/testing/phone-actions";
 import { renderApp } from "@dev/testing/render-app";
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 
 const ANNA = buildContact({ birth_day: 12, birth_month: 5 });
 const SERVER_ERROR = { status: 500, code: "internal_error" };
@@ -180,7 +186,7 @@ describe("signing out", () => {
 describe("deleting the account", () => {
   async function submitDeletion(typedText) {
     await pressButton(/Delete account/);
-    fireEvent.changeText(screen.getByLabelText("Type DELETE to confirm"), typedText);
+    await enterText("Type DELETE to confirm", typedText);
     await pressButton("Delete account");
   }
 
@@ -217,7 +223,7 @@ describe("deleting the account", () => {
   it("requires the word again after the sheet was closed", async () => {
     await openSettings();
     await pressButton(/Delete account/);
-    fireEvent.changeText(screen.getByLabelText("Type DELETE to confirm"), "DELETE");
+    await enterText("Type DELETE to confirm", "DELETE");
     await goBack();
 
     await pressButton(/Delete account/);

@@ -1,8 +1,14 @@
 import { buildContact, buildOccasion, buildSettings } from "@dev/builders";
 import { createFakePushGateway } from "@dev/fakes/fake-push-gateway";
-import { goBack, openDrawerEntry, pickDateTime, pressButton } from "@dev/testing/phone-actions";
+import {
+  enterText,
+  goBack,
+  openDrawerEntry,
+  pickDateTime,
+  pressButton,
+} from "@dev/testing/phone-actions";
 import { renderApp, USER_EMAIL } from "@dev/testing/render-app";
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 
 async function openSettings(options) {
   const app = await renderApp(options);
@@ -25,7 +31,7 @@ it("shows the app version", async () => {
 describe("the display name", () => {
   async function enterName(name) {
     await pressButton(new RegExp(USER_EMAIL));
-    fireEvent.changeText(screen.getByLabelText("Your name"), name);
+    await enterText("Your name", name);
   }
 
   it("is stored without surrounding spaces", async () => {
