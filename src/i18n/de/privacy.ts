@@ -134,7 +134,7 @@ export const privacy: Translations["privacy"] = {
         },
         remains: {
           title: "Was danach bleibt",
-          text: "Je Anmeldung bleibt bis zu 400 Tage eine zufällige Kennung, damit diese Handys von der Löschung erfahren. Sie ist nicht mehr mit dir verknüpft. Nicht gelöscht werden Protokolle, Fehlerberichte, bereits gesendete E-Mails, geteilte Dateien und Bestellungen bei Shops.",
+          text: "Je Anmeldung bleibt bis zu 400 Tage eine zufällige Kennung, damit diese Handys von der Löschung erfahren. Sie ist nicht mehr mit dir verknüpft. Nicht gelöscht werden frühere Sicherungen unserer Datenbank, Protokolle, Fehlerberichte, bereits gesendete E-Mails, geteilte Dateien und Bestellungen bei Shops.",
         },
       },
     },

@@ -11,7 +11,8 @@ export const settings: Translations["settings"] = {
   },
   reminderTime: "Uhrzeit",
   giftAlert: {
-    title: "Geschenkhinweis",
+    // The soft hyphen applies at large text sizes.
+    title: "Geschenk\u00ADhinweis",
     message: "Wie früh sollen wir dich daran erinnern, ein Geschenk zu suchen?",
     scope: "Gilt für neue Anlässe. Deine bisherigen behalten ihre eigene Einstellung.",
   },
@@ -48,7 +49,7 @@ export const settings: Translations["settings"] = {
     title: "Meine Daten exportieren",
     message:
       "Alles aus deinem Konto in einer JSON-Datei. Wer sie hat, kann sie lesen. Bewahre sie also gut auf.",
-    confirm: "Sichern oder teilen",
+    confirm: "Datei sichern",
     offline: "Für den Export musst du online sein.",
     failedTitle: "Das hat nicht geklappt",
     failedMessage: "Versuche es gleich noch einmal.",

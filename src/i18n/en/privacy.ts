@@ -133,7 +133,7 @@ export const privacy = {
         },
         remains: {
           title: "What remains afterwards",
-          text: "A random ID for each sign-in stays for up to 400 days, so that those phones learn of the deletion. It’s no longer linked to you. Deleting doesn’t reach logs, crash reports, e-mails already sent, files you shared or orders at shops.",
+          text: "A random ID for each sign-in stays for up to 400 days, so that those phones learn of the deletion. It’s no longer linked to you. Deleting doesn’t reach earlier backups of our database, logs, crash reports, e-mails already sent, files you shared or orders at shops.",
         },
       },
     },

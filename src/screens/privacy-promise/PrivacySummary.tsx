@@ -1,15 +1,18 @@
 import { LinearGradient } from "expo-linear-gradient";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Icon } from "@/components/ui/Icon";
 import { ThemedText } from "@/components/ui/ThemedText";
 import { COUNTDOWN_GRADIENT } from "@/theme/colors";
 import { RADIUS, SPACE } from "@/theme/metrics";
+import { MAX_FONT_SCALES, TEXT_STYLES } from "@/theme/typography";
 
 export function PrivacySummary(): ReactNode {
   const { t } = useTranslation();
   const statements = Object.values(t("privacy.summary", { returnObjects: true }));
+  const { fontScale } = useWindowDimensions();
+  const lineHeight = TEXT_STYLES.body.lineHeight * Math.min(fontScale, MAX_FONT_SCALES.body);
   return (
     <LinearGradient
       colors={COUNTDOWN_GRADIENT}
@@ -23,7 +26,7 @@ export function PrivacySummary(): ReactNode {
       </ThemedText>
       {statements.map((statement) => (
         <View key={statement} style={styles.statement}>
-          <View style={styles.icon}>
+          <View style={[styles.icon, { height: lineHeight }]}>
             <Icon name="checkmark-circle" color="white" />
           </View>
           <ThemedText color="white" style={styles.text}>
@@ -43,6 +46,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.card,
   },
   statement: { flexDirection: "row", gap: SPACE.md },
-  icon: { paddingTop: 2 },
+  icon: { justifyContent: "center" },
   text: { flex: 1 },
 });

@@ -1,3 +1,4 @@
+import { EventEmitter, once } from "node:events";
 import { buildContact, buildNote } from "@dev/builders";
 import {
   enterText,
@@ -26,6 +27,15 @@ async function makeUnsentChange(server) {
   await pressButton(/Reminder time/);
   await pickDateTime(`2025-01-15T${CHANGED_TIME}`);
   return restoreUploads;
+}
+
+/** Delays every request until the returned function is called. */
+function pauseRequests(services) {
+  const { fetch } = services;
+  const emitter = new EventEmitter();
+  const resumeEvent = once(emitter, "resume");
+  services.fetch = (request) => resumeEvent.then(() => fetch(request));
+  return () => emitter.emit("resume");
 }
 
 function findWelcomeButton() {
@@ -151,6 +161,20 @@ describe("signing out", () => {
 
     await findWelcomeButton();
     expect(getStored().settings.reminder_time).toBe(CHANGED_TIME);
+  });
+
+  it("is cancelled by closing the sheet during the sync", async () => {
+    const { services, server } = await openSettings();
+    const restoreUploads = await makeUnsentChange(server);
+    restoreUploads();
+    const resumeRequests = pauseRequests(services);
+    await confirmSignOut();
+
+    await goBack();
+    resumeRequests();
+
+    await pressButton("Open menu");
+    expect(await screen.findByText("All changes saved")).toBeVisible();
   });
 
   it("warns about a change that could not be synced", async () => {
