@@ -31,7 +31,8 @@ function CallSummary({ reminder }: { reminder: CallReminder }): ReactNode {
 function GiftAlertSummary({ occurrence }: { occurrence: Occurrence }): ReactNode {
   const { t } = useTranslation();
   const { formatShortDayMonth } = useFormats();
-  const occasionText = `${getOccasionTitle(t, occurrence.occasion)} · ${formatShortDayMonth(occurrence.date)}`;
+  const dateText = formatShortDayMonth(occurrence.date).replace(" ", "\u00A0");
+  const occasionText = `${getOccasionTitle(t, occurrence.occasion)} · ${dateText}`;
   const count = getDaysBetween(useToday(), occurrence.date);
   const daysLeftText = count === 0 ? t("common.today") : t("today.reminder.daysLeft", { count });
   return (
@@ -68,14 +69,14 @@ function OccasionSummary({ occurrence }: { occurrence: Occurrence }): ReactNode 
 /** A reminder dated today or earlier, with its actions. */
 export const DueReminderRow = memo(function DueReminderRow({
   reminder,
-  onSnooze,
+  ...handlers
 }: ReminderActionsProps): ReactNode {
   return (
     <>
       {reminder.type === "call" && <CallSummary reminder={reminder} />}
       {reminder.type === "gift_search" && <GiftAlertSummary occurrence={reminder.occurrence} />}
       {reminder.type === "occasion" && <OccasionSummary occurrence={reminder.occurrence} />}
-      <ReminderActions reminder={reminder} onSnooze={onSnooze} />
+      <ReminderActions reminder={reminder} {...handlers} />
     </>
   );
 });

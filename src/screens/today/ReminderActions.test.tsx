@@ -125,3 +125,23 @@ describe.each([
     expect(screen.getByRole("heading", { name: sectionName })).toBeVisible();
   });
 });
+
+it.each([
+  [150, 1],
+  [1000, 0],
+])(
+  "a second tap on the top row after %i ms leaves %i of two calls due",
+  async (delayMs, expected) => {
+    const contacts = [
+      withOverdueCall,
+      { ...withOverdueCall, id: crypto.randomUUID(), name: "Ben" },
+    ];
+    const { services } = await renderApp({ records: { contacts } });
+    await pressButton("Called today: Anna Berger");
+
+    services.clock.advanceTime(delayMs);
+    await pressButton("Called today: Ben");
+
+    expect(screen.queryAllByText("Time for a call")).toHaveLength(expected);
+  },
+);

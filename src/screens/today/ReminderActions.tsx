@@ -10,10 +10,10 @@ import { useToday } from "@/hooks/use-today";
 import { getSnoozeOptions } from "@/logic/edits";
 import type { Reminder } from "@/logic/reminders";
 import { SPACE } from "@/theme/metrics";
-import { useMarkDone } from "./use-mark-done";
 
 export interface ReminderActionsProps {
   reminder: Reminder;
+  onMarkDone: (reminder: Reminder) => void;
   onSnooze: (reminder: Reminder) => void;
 }
 
@@ -27,11 +27,14 @@ const ACTION_ICONS = {
 const MIN_WIDTH_FOR_TWO_LABELS = 384;
 
 /** Returns the actions of a due reminder, the most used first. */
-function useReminderActions({ reminder, onSnooze }: ReminderActionsProps): ButtonAction[] {
+function useReminderActions({
+  reminder,
+  onMarkDone,
+  onSnooze,
+}: ReminderActionsProps): ButtonAction[] {
   const { contact } = reminder;
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const markDone = useMarkDone();
   const phoneActions = usePhoneActions(contact);
   const canSnooze = getSnoozeOptions(reminder, useToday()).length > 0;
 
@@ -48,13 +51,13 @@ function useReminderActions({ reminder, onSnooze }: ReminderActionsProps): Butto
   const snoozeActions = canSnooze ? [buildAction("snooze", () => onSnooze(reminder))] : [];
   if (reminder.type === "call") {
     return [
-      buildAction("calledToday", () => markDone(reminder)),
+      buildAction("calledToday", () => onMarkDone(reminder)),
       ...snoozeActions,
       ...phoneActions,
     ];
   }
 
-  const doneAction = buildAction("done", () => markDone(reminder));
+  const doneAction = buildAction("done", () => onMarkDone(reminder));
   if (reminder.type === "occasion") return [...phoneActions, doneAction];
 
   const giftParams = { contactId: contact.id, occasionId: reminder.occurrence.occasion.id };

@@ -13,6 +13,7 @@ import { DURATION_MS, SCREEN_PADDING, SPACE } from "@/theme/metrics";
 import { DueReminderRow } from "./DueReminderRow";
 import { SnoozeSheet } from "./SnoozeSheet";
 import { UpcomingReminderRow } from "./UpcomingReminderRow";
+import { useMarkDone } from "./use-mark-done";
 
 type ListItem =
   | { type: "header"; key: string; section: TodaySection }
@@ -46,6 +47,7 @@ export function ReminderList({ model, header, emptyView, footer }: ReminderListP
   const { t } = useTranslation();
   const paddingBottom = useBottomPadding();
   const refreshControl = usePullToRefresh();
+  const markDone = useMarkDone();
   const snoozeSheet = useSheet<Reminder>();
   const items = useMemo(() => buildListItems(model), [model]);
 
@@ -55,7 +57,11 @@ export function ReminderList({ model, header, emptyView, footer }: ReminderListP
     return (
       <CardSegment index={item.index} segmentCount={item.rowCount}>
         {item.type === "due" ? (
-          <DueReminderRow reminder={item.reminder} onSnooze={snoozeSheet.openSheet} />
+          <DueReminderRow
+            reminder={item.reminder}
+            onMarkDone={markDone}
+            onSnooze={snoozeSheet.openSheet}
+          />
         ) : (
           <UpcomingReminderRow reminder={item.reminder} />
         )}
