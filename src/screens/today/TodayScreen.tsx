@@ -58,13 +58,15 @@ export function TodayScreen(): ReactNode {
       <ReminderList
         model={model}
         header={
-          <View style={styles.header}>
+          <>
             <SyncProblemBanner />
-            <PermissionBanner />
-            {nextOccurrence && (
-              <CountdownCard key={nextOccurrence.occasion.id} occurrence={nextOccurrence} />
-            )}
-          </View>
+            <View style={styles.header}>
+              <PermissionBanner />
+              {nextOccurrence && (
+                <CountdownCard key={nextOccurrence.occasion.id} occurrence={nextOccurrence} />
+              )}
+            </View>
+          </>
         }
         emptyView={
           <TodayEmptyView hasContacts={hasContacts} hasOccasions={nextOccurrence !== null} />
