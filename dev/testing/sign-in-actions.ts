@@ -1,14 +1,15 @@
-import { screen, userEvent } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 import { FIXED_CODE } from "../demo/demo-login";
-import { pressButton } from "./phone-actions";
+import { enterText, pressButton } from "./phone-actions";
 
 export async function submitEmail(email: string) {
-  await userEvent.paste(await screen.findByLabelText("Your e-mail address"), email);
+  await enterText("Your e-mail address", email);
   await pressButton("Send me a code");
 }
 
 export async function pasteCode(code: string) {
-  await userEvent.paste(await screen.findByLabelText("6-digit code"), code);
+  // userEvent.paste ends with a blur event, which fails once sign-in has unmounted the input.
+  fireEvent.changeText(await screen.findByLabelText("6-digit code"), code);
 }
 
 export async function signIn(email: string) {

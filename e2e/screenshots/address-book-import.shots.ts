@@ -1,5 +1,10 @@
 import { buildRecords } from "@dev/builders";
-import { confirmImport, openAddressBook, openReview, selectGroup } from "../support/address-book-steps";
+import {
+  confirmImport,
+  openAddressBook,
+  openReview,
+  selectGroup,
+} from "../support/address-book-steps";
 import { expect, test } from "../support/fixtures";
 
 test("Address-book import", async ({ page, t, openApp, captureScreen }) => {

@@ -40,7 +40,13 @@ test("Welcome", async ({ page, context, t, openSignedOutApp, captureScreen }) =>
   await captureScreen("welcome-mail-failed");
 });
 
-test("Welcome after an expired session", async ({ page, t, mailSink, openSignedOutApp, captureScreen }) => {
+test("Welcome after an expired session", async ({
+  page,
+  t,
+  mailSink,
+  openSignedOutApp,
+  captureScreen,
+}) => {
   await openSignedOutApp();
   await signInThroughScreens(page, t, mailSink, allocateEmail());
   await page.route("**/sync", (route) =>
@@ -91,7 +97,14 @@ test("Code entry", async ({ page, context, t, mailSink, openSignedOutApp, captur
   await captureScreen("code-entry-resent");
 });
 
-test("Onboarding", async ({ page, t, mailSink, sampleRecords, openSignedOutApp, captureScreen }) => {
+test("Onboarding", async ({
+  page,
+  t,
+  mailSink,
+  sampleRecords,
+  openSignedOutApp,
+  captureScreen,
+}) => {
   const displayName = sampleRecords.settings.display_name;
   await openSignedOutApp();
   await signInThroughScreens(page, t, mailSink, allocateEmail());

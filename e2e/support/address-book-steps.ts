@@ -10,7 +10,9 @@ export async function openAddressBook(page: Page, t: TFunction): Promise<void> {
 
 export async function selectGroup(page: Page, t: TFunction, group: CandidateGroup): Promise<void> {
   const title = t(`addressBook.selection.groups.${group}`);
-  await page.getByRole("button", { name: `${t("addressBook.selection.selectAll")}: ${title}` }).click();
+  await page
+    .getByRole("button", { name: `${t("addressBook.selection.selectAll")}: ${title}` })
+    .click();
 }
 
 export async function openReview(page: Page, t: TFunction, count: number): Promise<void> {

@@ -21,7 +21,7 @@ it("removes extra white space and control characters from a name", () => {
 
 it("shortens a name to 80 code points", () => {
   expect(cleanEntry({ name: "🌻".repeat(81) })).toMatchObject({
-    name: "🌻".repeat(80),
+    name: `${"🌻".repeat(79)}…`,
     problems: ["name_shortened"],
   });
 });

@@ -40,7 +40,9 @@ function cleanDate(date: AddressBookDate | null, isValid: DateValidator): Addres
 }
 
 function cleanName(name: string): string {
-  return Array.from(cleanText(name)).slice(0, MAX_NAME_LENGTH).join("").trimEnd();
+  const codePoints = Array.from(cleanText(name));
+  if (codePoints.length <= MAX_NAME_LENGTH) return codePoints.join("");
+  return `${codePoints.slice(0, MAX_NAME_LENGTH - 1).join("")}…`;
 }
 
 function cleanAddress(address: Address | null): Address | null {

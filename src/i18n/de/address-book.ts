@@ -42,6 +42,7 @@ export const addressBook: Translations["addressBook"] = {
     selectAll: "Alle wählen",
     deselectAll: "Abwählen",
     hasNewDetails: "Schon dabei, mit neuen Angaben",
+    unreadableDate: "Ein Datum ist unlesbar",
     noMatchTitle: "Niemand mit diesem Namen",
     noMatchMessage: "Prüfe die Schreibweise oder suche nach einem Teil des Namens.",
     continue_zero: "Wähle Personen aus",

@@ -2,7 +2,7 @@ export const addressBook = {
   title: "Address book",
   explanation: {
     title: "Bring your people along",
-    message: "Your phone already knows many of their birthdays.",
+    message: "Your phone knows many birthdays already.",
     selectionTitle: "You choose who comes in",
     selectionMessage: "Everyone else stays on this phone and never reaches us.",
     uploadTitle: "What leaves this phone",
@@ -18,7 +18,7 @@ export const addressBook = {
   },
   limited: {
     title: "Only some contacts are shared",
-    message: "Dearday sees just the people you picked for it.",
+    message: "Dearday sees just the ones you picked.",
     action: "Share more contacts",
   },
   empty: {
@@ -40,6 +40,7 @@ export const addressBook = {
     selectAll: "Select all",
     deselectAll: "Deselect all",
     hasNewDetails: "In Dearday, with new details",
+    unreadableDate: "A date couldn’t be read",
     noMatchTitle: "Nobody by that name",
     noMatchMessage: "Check the spelling, or try a part of the name.",
     continue_zero: "Select people to import",

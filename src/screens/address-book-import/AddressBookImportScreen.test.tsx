@@ -7,7 +7,10 @@ import { screen, userEvent, waitFor } from "@testing-library/react-native";
 import { MAX_CONTACT_COUNT } from "@/logic/limits";
 
 const KARL = buildAddressBookEntry({ birthday: { year: 1958, month: 9, day: 3 } });
-const ZOE = buildAddressBookEntry({ name: "Zoë Müller", birthday: { year: null, month: 2, day: 29 } });
+const ZOE = buildAddressBookEntry({
+  name: "Zoë Müller",
+  birthday: { year: null, month: 2, day: 29 },
+});
 const BERND = buildAddressBookEntry({ name: "Bernd Hoffmann", hasUnreadableDate: true });
 const KARL_CONTACT = { name: "Karl Brandt", birth_day: 3, birth_month: 9, birth_year: 1958 };
 
@@ -165,7 +168,10 @@ describe("importing", () => {
     ["Unreadable date left out", { entries: [BERND] }],
     ["Duplicate entries merged", { entries: [KARL, { ...KARL, id: "2", name: "Brandt Karl" }] }],
     ["Add a date or a call rhythm to get reminders.", { entries: [BERND] }],
-    ["1 contact updated", { entries: [KARL], contacts: [buildContact({ ...KARL_CONTACT, birth_year: null })] }],
+    [
+      "1 contact updated",
+      { entries: [KARL], contacts: [buildContact({ ...KARL_CONTACT, birth_year: null })] },
+    ],
   ])("reports %j in the summary", async (expected, options) => {
     await openAddressBook(options);
     await pressButton(/^Select all/);

@@ -17,7 +17,7 @@ interface CandidateRowProps extends Omit<ComponentProps<typeof ListRow>, "title"
 }
 
 export function CandidateRow({ candidate, ...rowProps }: CandidateRowProps): ReactNode {
-  const { id, name, birthday, anniversary, phones, status } = candidate;
+  const { id, name, birthday, anniversary, phones, status, problems } = candidate;
   const { t } = useTranslation();
   const { formatDayMonth, formatFullDate } = useFormats();
   const isNarrow = useIsNarrowLayout();
@@ -45,6 +45,13 @@ export function CandidateRow({ candidate, ...rowProps }: CandidateRowProps): Rea
             />
           )}
           {!birthday && phones[0] && <IconLabel icon="call" iconColor="call" label={phones[0]} />}
+          {problems.includes("date_unreadable") && (
+            <IconLabel
+              icon="alert-circle"
+              iconColor="gift"
+              label={t("addressBook.selection.unreadableDate")}
+            />
+          )}
           {status === "has_new_details" && (
             <IconLabel
               icon="sparkles"

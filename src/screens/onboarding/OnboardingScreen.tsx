@@ -2,8 +2,8 @@ import { type ReactNode, useEffect, useState } from "react";
 import { BackHandler, Platform, StyleSheet } from "react-native";
 import Animated, { FadeIn } from "react-native-reanimated";
 import { Screen } from "@/components/ui/Screen";
-import { useApplyEdits, useSettings } from "@/hooks/use-records";
-import type { Settings } from "@/logic/records";
+import { useSettings } from "@/hooks/use-records";
+import { useSaveSettings } from "@/hooks/use-save-settings";
 import { DURATION_MS } from "@/theme/metrics";
 import { FirstContactStep } from "./FirstContactStep";
 import { NameStep } from "./NameStep";
@@ -12,7 +12,7 @@ import { RemindersStep } from "./RemindersStep";
 
 export function OnboardingScreen(): ReactNode {
   const settings = useSettings();
-  const applyEdits = useApplyEdits();
+  const saveSettings = useSaveSettings();
   const [stepIndex, setStepIndex] = useState(0);
 
   useEffect(() => {
@@ -24,16 +24,12 @@ export function OnboardingScreen(): ReactNode {
     return () => subscription.remove();
   }, [stepIndex]);
 
-  function updateSettings(fields: Partial<Settings>): void {
-    applyEdits([{ type: "settings", record: { ...settings, ...fields } }]);
-  }
-
   function showNextStep(): void {
     setStepIndex(stepIndex + 1);
   }
 
   function saveName(name: string): void {
-    updateSettings({ display_name: name });
+    saveSettings({ display_name: name });
     showNextStep();
   }
 
@@ -42,13 +38,13 @@ export function OnboardingScreen(): ReactNode {
     <RemindersStep
       key="reminders"
       emailMode={settings.email_reminders}
-      onSelectEmailMode={(emailMode) => updateSettings({ email_reminders: emailMode })}
+      onSelectEmailMode={(emailMode) => saveSettings({ email_reminders: emailMode })}
       onContinue={showNextStep}
     />,
     <FirstContactStep
       key="first-contact"
       displayName={settings.display_name}
-      onComplete={() => updateSettings({ onboarding_completed: true })}
+      onComplete={() => saveSettings({ onboarding_completed: true })}
     />,
   ];
 

@@ -1,5 +1,5 @@
 import { buildSettings } from "@dev/builders";
-import { goBack, pressButton } from "@dev/testing/phone-actions";
+import { enterText, goBack, pressButton } from "@dev/testing/phone-actions";
 import { renderApp, USER_EMAIL } from "@dev/testing/render-app";
 import { submitEmail } from "@dev/testing/sign-in-actions";
 import { act, screen } from "@testing-library/react-native";
@@ -27,7 +27,9 @@ describe("requesting a code", () => {
   it("sends the normalised address and the phone's language from the return key", async () => {
     const { user, server } = await renderApp({ isSignedOut: true, deviceLocale: "de" });
 
-    await user.type(screen.getByLabelText("Deine E-Mail-Adresse"), " Mara@Example.com ", { submitEditing: true });
+    await user.type(screen.getByLabelText("Deine E-Mail-Adresse"), " Mara@Example.com ", {
+      submitEditing: true,
+    });
 
     await screen.findByRole("heading", { name: "Gib deinen Code ein" });
     expect(getCodeRequests(server)).toEqual([{ email: USER_EMAIL, locale: "de" }]);
@@ -98,7 +100,7 @@ describe("after a session has ended", () => {
     const settings = buildSettings({ onboarding_completed: false });
     const app = await renderApp({ records: { settings } });
     app.server.failRequests({ status: 401, code: errorCode }, "PUT /sync");
-    await app.user.paste(screen.getByLabelText("Your name"), "Mara");
+    await enterText("Your name", "Mara");
     await pressButton("Continue");
     await screen.findByRole("heading", { name: "Dearday" });
     return app;
