@@ -6,5 +6,8 @@ export const PERMISSION_KEY = "dearday-preview.notification-permission";
 /** The answer to the address-book prompt: "full", "limited" or "denied". */
 export const ADDRESS_BOOK_ACCESS_KEY = "dearday-preview.address-book-access";
 
+/** Replaces the demo address book: "empty", "failed" or "pending". */
+export const ADDRESS_BOOK_READ_RESULT_KEY = "dearday-preview.address-book-read-result";
+
 /** The system's text size, for example "2" for 200%. */
 export const FONT_SCALE_KEY = "dearday-preview.font-scale";

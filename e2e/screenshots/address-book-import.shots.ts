@@ -1,4 +1,5 @@
-import { buildRecords } from "@dev/builders";
+import { buildContact, buildRecords } from "@dev/builders";
+import { MAX_CONTACT_COUNT } from "@/logic/limits";
 import {
   confirmImport,
   openAddressBook,
@@ -6,6 +7,7 @@ import {
   selectGroup,
 } from "../support/address-book-steps";
 import { expect, test } from "../support/fixtures";
+import { openDrawerEntry } from "../support/navigation";
 
 test("Address-book import", async ({ page, t, openApp, captureScreen }) => {
   await openApp(buildRecords());
@@ -43,3 +45,43 @@ for (const access of ["denied", "limited"]) {
     await captureScreen(`address-book-${access}`);
   });
 }
+
+for (const readResult of ["empty", "failed"]) {
+  test(`Address-book import after the read result "${readResult}"`, async ({
+    page,
+    t,
+    openApp,
+    captureScreen,
+  }) => {
+    await openApp(buildRecords(), { addressBookReadResult: readResult });
+    await openAddressBook(page, t);
+    await expect(page.getByText(t(`addressBook.${readResult}.title`))).toBeVisible();
+    await captureScreen(`address-book-${readResult}`);
+  });
+}
+
+test("Address-book import while loading", async ({ page, t, openApp, captureScreen }) => {
+  await openApp(buildRecords(), { addressBookReadResult: "pending" });
+  await openAddressBook(page, t);
+  await expect(page.getByRole("progressbar", { name: t("common.loading") })).toBeVisible();
+  await captureScreen("address-book-loading");
+});
+
+test("Address-book import at the contact limit", async ({ page, t, openApp, captureScreen }) => {
+  const contacts = [
+    buildContact({ name: "Karl Brandt", birth_day: 3, birth_month: 9 }),
+    buildContact({ name: "Andreas Pohl", birth_day: 4, birth_month: 4, birth_year: 1992 }),
+    ...Array.from({ length: MAX_CONTACT_COUNT - 4 }, () => buildContact()),
+  ];
+  await openApp(buildRecords({ contacts }));
+  await openDrawerEntry(page, t, "contacts");
+  await openAddressBook(page, t);
+  await page.getByRole("searchbox").fill("and");
+  await selectGroup(page, t, "with_birthday");
+  await captureScreen("address-book-already-imported");
+
+  await openReview(page, t, 4);
+  await confirmImport(page, t, 4);
+  await expect(page.getByText(t("addressBook.overLimit.title", { count: 1 }))).toBeVisible();
+  await captureScreen("address-book-over-limit");
+});

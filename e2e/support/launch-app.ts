@@ -1,6 +1,12 @@
 import { createFakeKeyValueStorage } from "@dev/fakes/fake-key-value-storage";
 import { createFakeTokenStorage } from "@dev/fakes/fake-token-storage";
-import { ADDRESS_BOOK_ACCESS_KEY, FONT_SCALE_KEY, PERMISSION_KEY } from "@dev/preview/storage-keys";
+import type { AddressBookReadResult } from "@dev/preview/preview-address-book";
+import {
+  ADDRESS_BOOK_ACCESS_KEY,
+  ADDRESS_BOOK_READ_RESULT_KEY,
+  FONT_SCALE_KEY,
+  PERMISSION_KEY,
+} from "@dev/preview/storage-keys";
 import { storeSession } from "@dev/store-session";
 import type { Page } from "@playwright/test";
 import type { AddressBookAccess } from "@/services/address-book/address-book";
@@ -12,6 +18,8 @@ export interface LaunchOptions {
   notificationPermission?: NotificationPermission;
   /** The answer to the address-book prompt. Defaults to "full". */
   addressBookAccess?: AddressBookAccess;
+  /** By default, reading the address book returns the demo entries. */
+  addressBookReadResult?: AddressBookReadResult;
   /** The phone's text size as a factor. Defaults to 1. */
   fontScale?: number;
 }
@@ -29,6 +37,7 @@ export async function launchApp(
     account,
     notificationPermission,
     addressBookAccess = "full",
+    addressBookReadResult,
     fontScale = 1,
   }: Launch,
 ): Promise<void> {
@@ -36,6 +45,7 @@ export async function launchApp(
   const defaultPermission = account ? "granted" : "undetermined";
   await keyValueStorage.setItem(PERMISSION_KEY, notificationPermission ?? defaultPermission);
   await keyValueStorage.setItem(ADDRESS_BOOK_ACCESS_KEY, addressBookAccess);
+  await keyValueStorage.setItem(ADDRESS_BOOK_READ_RESULT_KEY, addressBookReadResult ?? "");
   await keyValueStorage.setItem(FONT_SCALE_KEY, String(fontScale));
   if (account) {
     const services = { keyValueStorage, tokenStorage: createFakeTokenStorage(keyValueStorage) };

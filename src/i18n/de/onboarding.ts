@@ -12,7 +12,7 @@ export const onboarding: Translations["onboarding"] = {
     title: "Verpasse keinen Anlass",
     message:
       "Wir melden uns, wenn ein Glückwunsch, Anruf oder Geschenk ansteht. Höchstens einmal am Tag.",
-    sampleName: "Anna",
+    sampleTitle: "Anna hat bald Geburtstag",
     emailLabel: "Auch per E-Mail erinnern",
     allow: "Mitteilungen erlauben",
     skip: "Jetzt nicht",

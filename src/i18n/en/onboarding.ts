@@ -9,7 +9,7 @@ export const onboarding = {
   reminders: {
     title: "Never miss their day",
     message: "We tell you when it’s time to celebrate, call or find a gift. Once a day at most.",
-    sampleName: "Anna",
+    sampleTitle: "Anna’s birthday is near",
     emailLabel: "Also remind me by e-mail",
     allow: "Allow notifications",
     skip: "Not now",

@@ -3,21 +3,17 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import Animated, { FadeInUp } from "react-native-reanimated";
-import { BrandMark } from "@/components/BrandMark";
-import { ThemedText } from "@/components/ui/ThemedText";
+import { NotificationCard } from "@/components/reminders/NotificationCard";
 import { useSettings } from "@/hooks/use-records";
 import { COUNTDOWN_GRADIENT } from "@/theme/colors";
 import { DURATION_MS, RADIUS, SPACE } from "@/theme/metrics";
 import { useTheme } from "@/theme/use-theme";
-
-const SAMPLE_AGE = 36;
 
 /** A drawing of a reminder on the lock screen. */
 export function NotificationPreview(): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const settings = useSettings();
-  const surfaceStyle = { backgroundColor: colors.white };
   return (
     <LinearGradient
       aria-hidden
@@ -27,21 +23,12 @@ export function NotificationPreview(): ReactNode {
       style={styles.background}
     >
       <Animated.View entering={FadeInUp.duration(DURATION_MS.long).delay(DURATION_MS.medium)}>
-        <View style={[styles.notification, surfaceStyle]}>
-          <BrandMark size={36} />
-          <View style={styles.text}>
-            <ThemedText variant="small" color="textOnWhite">
-              Dearday · {settings.reminder_time}
-            </ThemedText>
-            <ThemedText variant="smallStrong" color="textOnWhite">
-              {t("reminders.turnsAge", {
-                name: t("onboarding.reminders.sampleName"),
-                age: SAMPLE_AGE,
-              })}
-            </ThemedText>
-          </View>
-        </View>
-        <View style={[styles.stackedNotification, surfaceStyle]} />
+        <NotificationCard
+          title={t("onboarding.reminders.sampleTitle")}
+          body={t("reminders.giftPrompt")}
+          timeLabel={settings.reminder_time}
+        />
+        <View style={[styles.stackedNotification, { backgroundColor: colors.white }]} />
       </Animated.View>
     </LinearGradient>
   );
@@ -49,14 +36,6 @@ export function NotificationPreview(): ReactNode {
 
 const styles = StyleSheet.create({
   background: { padding: SPACE.lg, paddingBottom: SPACE.md, borderRadius: RADIUS.sheet },
-  notification: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: SPACE.md,
-    padding: SPACE.md,
-    borderRadius: RADIUS.card,
-  },
-  text: { flex: 1 },
   stackedNotification: {
     height: SPACE.sm,
     marginHorizontal: SPACE.lg,
