@@ -70,7 +70,13 @@ test("Address-book import while loading", async ({ page, t, openApp, captureScre
 test("Address-book import at the contact limit", async ({ page, t, openApp, captureScreen }) => {
   const contacts = [
     buildContact({ name: "Karl Brandt", birth_day: 3, birth_month: 9 }),
-    buildContact({ name: "Andreas Pohl", birth_day: 4, birth_month: 4, birth_year: 1992 }),
+    buildContact({
+      name: "Sophie Marchand",
+      birth_day: 27,
+      birth_month: 7,
+      birth_year: 1996,
+      phone: "0171 3920076",
+    }),
     ...Array.from({ length: MAX_CONTACT_COUNT - 4 }, () => buildContact()),
   ];
   await openApp(buildRecords({ contacts }));

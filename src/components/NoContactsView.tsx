@@ -20,6 +20,7 @@ export function NoContactsView(): ReactNode {
         onPress={() => navigation.navigate("ContactEdit")}
       />
       <LinkButton
+        align="center"
         size="regular"
         label={t("common.noContacts.import")}
         onPress={() => navigation.navigate("AddressBookImport")}

@@ -11,6 +11,8 @@ interface LinkButtonProps extends Omit<TouchableProps, "children"> {
   size?: "regular" | "small";
   color?: ColorName;
   icon?: IconName;
+  /** Aligns the lines of a label that wraps. */
+  align?: "left" | "center";
 }
 
 export function LinkButton({
@@ -18,6 +20,7 @@ export function LinkButton({
   size = "small",
   color = "link",
   icon,
+  align,
   style,
   ...touchableProps
 }: LinkButtonProps): ReactNode {
@@ -32,6 +35,7 @@ export function LinkButton({
       <ThemedText
         variant={size === "small" ? "smallStrong" : "bodyStrong"}
         color={color}
+        align={align}
         style={styles.label}
       >
         {label}

@@ -3,8 +3,8 @@ import type { Translations } from "../en";
 export const addressBook: Translations["addressBook"] = {
   title: "Adressbuch",
   explanation: {
-    title: "Hol deine Lieben dazu",
-    message: "Viele Geburtstage kennt dein Handy schon.",
+    title: "Hol deine Lieben\u00a0dazu",
+    message: "Viele Geburtstage kennt dein Handy\u00a0schon.",
     selectionTitle: "Du wählst aus",
     selectionMessage: "Alle anderen bleiben auf diesem Handy und erreichen uns nie.",
     uploadTitle: "Was dein Handy verlässt",

@@ -49,7 +49,7 @@ export const auth: Translations["auth"] = {
     resendIn: "Erneut in {{time}}",
     resend: "Neuen Code senden",
     resent: "Ein neuer Code ist unterwegs.",
-    invalid_zero: "Code ungültig. Kein Versuch mehr übrig.",
+    invalid_zero: "Code ungültig. Kein Versuch mehr.",
     invalid_one: "Code ungültig. Noch {{count}} Versuch.",
     invalid_other: "Code ungültig. Noch {{count}} Versuche.",
     expired: "Dieser Code ist abgelaufen.",

@@ -4,12 +4,12 @@ export const onboarding: Translations["onboarding"] = {
   progress: "Schritt {{stepNumber}} von {{stepCount}}",
   continue: "Weiter",
   name: {
-    title: "Schön, dass du da bist",
+    title: "Schön, dass du\u00a0da\u00a0bist",
     message: "Wie dürfen wir dich nennen?",
     label: "Dein Name",
   },
   reminders: {
-    title: "Verpasse keinen Anlass",
+    title: "Nichts verpassen",
     message:
       "Wir melden uns, wenn ein Glückwunsch, Anruf oder Geschenk ansteht. Höchstens einmal am Tag.",
     sampleTitle: "Anna hat bald Geburtstag",

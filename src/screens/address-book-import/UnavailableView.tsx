@@ -31,6 +31,7 @@ export function UnavailableView({ cause, action }: UnavailableViewProps): ReactN
       >
         {action && <Button {...action} />}
         <LinkButton
+          align="center"
           size="regular"
           label={t("addressBook.addManually")}
           onPress={() => navigation.dispatch(StackActions.replace("ContactEdit"))}

@@ -2,7 +2,7 @@ import { FIXED_CODE } from "@dev/demo/demo-login";
 import { pressButton, setAppState } from "@dev/testing/phone-actions";
 import { renderApp, USER_EMAIL } from "@dev/testing/render-app";
 import { pasteCode, submitEmail } from "@dev/testing/sign-in-actions";
-import { act, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 
 const WRONG_CODE = "000000";
 
@@ -26,8 +26,9 @@ async function exhaustAttempts() {
 describe("entering the code", () => {
   it("submits the sixth typed digit by itself", async () => {
     const { user, codeInput } = await openCodeEntry();
+    await user.type(codeInput, "12345");
 
-    await user.type(codeInput, FIXED_CODE, { skipBlur: true });
+    fireEvent.changeText(codeInput, "123456");
 
     expect(await findOnboarding()).toBeVisible();
   });

@@ -40,6 +40,7 @@ export function FirstContactStep({ displayName, onComplete }: FirstContactStepPr
             onPress={() => continueToScreen("AddressBookImport")}
           />
           <LinkButton
+            align="center"
             size="regular"
             label={t("onboarding.firstContact.skip")}
             onPress={onComplete}

@@ -35,6 +35,7 @@ export function WelcomeScreen({ navigation }: StackScreenProps<"Welcome">): Reac
             {t("auth.freeOfCharge")}
           </ThemedText>
           <LinkButton
+            align="center"
             label={t("auth.readPrivacyPromise")}
             onPress={() => navigation.navigate("PrivacyPromise")}
           />
