@@ -42,7 +42,8 @@ function cleanDate(date: AddressBookDate | null, isValid: DateValidator): Addres
 function cleanName(name: string): string {
   const codePoints = Array.from(cleanText(name));
   if (codePoints.length <= MAX_NAME_LENGTH) return codePoints.join("");
-  return `${codePoints.slice(0, MAX_NAME_LENGTH - 1).join("").trimEnd()}…`;
+  const prefix = codePoints.slice(0, MAX_NAME_LENGTH - 1).join("");
+  return `${prefix.trimEnd()}…`;
 }
 
 function cleanAddress(address: Address | null): Address | null {

@@ -52,15 +52,6 @@ export function SummaryStep({ summary }: { summary: ImportSummary }): ReactNode 
 
   return (
     <ScrollBody footer={<Button label={t("common.done")} onPress={() => navigation.goBack()} />}>
-      <StatusView
-        icon={overLimitCount > 0 ? "alert-circle" : "checkmark-circle"}
-        title={title}
-        message={getMessage(t, summary)}
-      >
-        {addedCount > 0 && updatedCount > 0 && (
-          <Badge icon="sparkles" color="link" label={updatedText} />
-        )}
-      </StatusView>
       {overLimitCount > 0 && (
         <Banner
           severity="warning"
@@ -69,6 +60,15 @@ export function SummaryStep({ summary }: { summary: ImportSummary }): ReactNode 
           message={t("addressBook.overLimit.message", { limit: MAX_CONTACT_COUNT })}
         />
       )}
+      <StatusView
+        icon={addedCount + updatedCount > 0 ? "checkmark-circle" : "alert-circle"}
+        title={title}
+        message={getMessage(t, summary)}
+      >
+        {addedCount > 0 && updatedCount > 0 && (
+          <Badge icon="sparkles" color="link" label={updatedText} />
+        )}
+      </StatusView>
       {problems.length > 0 && <SectionHeader title={t("addressBook.summary.notes")} />}
       <CardList>
         {problems.map(({ problem, names }) => (
