@@ -71,14 +71,11 @@ describe("getNoteExcerpt", () => {
     });
   });
 
-  it("starts shortly before a late match", () => {
-    const { prefix } = getNoteExcerpt(
-      "She said that she would love a good head torch",
-      "Anna",
-      "torch",
-    );
-
-    expect(prefix).toBe("… love a good head ");
+  it.each([
+    ["She said that she would love a good head torch", "… would love a good head "],
+    ["Eine Kaffeemaschinenentkalkung, torch", "… "],
+  ])("starts shortly before the late match in %j", (body, expected) => {
+    expect(getNoteExcerpt(body, "Anna", "torch").prefix).toBe(expected);
   });
 
   it("skips the words of the query that match the name", () => {

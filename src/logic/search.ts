@@ -3,7 +3,7 @@ import { groupBy } from "./collections";
 import type { Contact, Note } from "./records";
 import { cleanText, foldText } from "./text";
 
-const EXCERPT_LEADING_WORD_COUNT = 4;
+const MAX_EXCERPT_PREFIX_LENGTH = 24;
 
 interface SearchIndexEntry {
   contact: Contact;
@@ -103,6 +103,12 @@ export function searchContacts(index: SearchIndex, query: string): SearchResult[
   return [...nameMatches, ...noteMatches];
 }
 
+/** Keeps the last whole words of `prefix`, which ends in a space. */
+function shortenPrefix(prefix: string): string {
+  const excessLength = prefix.length - MAX_EXCERPT_PREFIX_LENGTH;
+  return excessLength > 0 ? `…${prefix.slice(prefix.indexOf(" ", excessLength))}` : prefix;
+}
+
 /** `body` on one line, from shortly before its first word that matches `query` where `name` does not. */
 export function getNoteExcerpt(body: string, name: string, query: string): NoteExcerpt {
   const nameText = getSearchText(name);
@@ -111,10 +117,8 @@ export function getNoteExcerpt(body: string, name: string, query: string): NoteE
   const matchIndex = words.findIndex((word) =>
     terms.some((term) => matchesTerm(getSearchText(word), term)),
   );
-  const startIndex = Math.max(0, matchIndex - EXCERPT_LEADING_WORD_COUNT);
-  const ellipsis = startIndex > 0 ? "… " : "";
   return {
-    prefix: ellipsis + [...words.slice(startIndex, matchIndex), ""].join(" "),
+    prefix: shortenPrefix([...words.slice(0, matchIndex), ""].join(" ")),
     match: words[matchIndex] ?? "",
     suffix: ["", ...words.slice(matchIndex + 1)].join(" "),
   };

@@ -133,5 +133,5 @@ export function ContactForm({ initialContact }: { initialContact?: Contact }): R
 }
 
 const styles = StyleSheet.create({
-  fields: { gap: SPACE.lg },
+  fields: { gap: SPACE.md },
 });

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { useController, useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { Keyboard } from "react-native";
+import { Keyboard, StyleSheet } from "react-native";
 import { AddressSheet } from "@/components/AddressSheet";
 import { CardList } from "@/components/ui/Card";
 import { InputError } from "@/components/ui/InputError";
@@ -11,6 +11,7 @@ import { useSheet } from "@/hooks/use-sheet";
 import { EMPTY_ADDRESS, getAddressLines } from "@/logic/addresses";
 import type { ContactFormValues } from "@/logic/form-schemas";
 import { translateError } from "@/logic/validation";
+import { MIN_TOUCH_SIZE, SPACE } from "@/theme/metrics";
 import { PhoneSheet } from "./PhoneSheet";
 
 function OptionalValue({ text }: { text: string }): ReactNode {
@@ -41,12 +42,14 @@ export function PhoneAndAddressRows(): ReactNode {
       <CardList>
         <ListRow
           icon="call-outline"
+          style={styles.row}
           title={t("contactEdit.phone.title")}
           value={<OptionalValue text={phone.value} />}
           onPress={() => phoneSheet.openSheet()}
         />
         <ListRow
           icon="home-outline"
+          style={styles.row}
           title={t("contactEdit.address.title")}
           value={<OptionalValue text={firstAddressLine} />}
           onPress={openAddressSheet}
@@ -72,3 +75,7 @@ export function PhoneAndAddressRows(): ReactNode {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { minHeight: MIN_TOUCH_SIZE, paddingVertical: SPACE.sm },
+});
