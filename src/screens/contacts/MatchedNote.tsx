@@ -1,10 +1,13 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { ThemedText } from "@/components/ui/ThemedText";
+import { useIsNarrowLayout } from "@/hooks/use-is-narrow-layout";
 import { getNoteExcerpt } from "@/logic/search";
 import { applyOpacity } from "@/theme/colors";
 import { RADIUS, SPACE } from "@/theme/metrics";
 import { useTheme } from "@/theme/use-theme";
+
+const AVATAR_COLUMN_WIDTH = 56;
 
 interface MatchedNoteProps {
   body: string;
@@ -14,9 +17,16 @@ interface MatchedNoteProps {
 
 export function MatchedNote({ body, contactName, query }: MatchedNoteProps): ReactNode {
   const { colors } = useTheme();
+  const isNarrow = useIsNarrowLayout();
   const { prefix, match, suffix } = getNoteExcerpt(body, contactName, query);
   return (
-    <View style={[styles.note, { backgroundColor: applyOpacity(colors.accent, 0.1) }]}>
+    <View
+      style={[
+        styles.note,
+        isNarrow && styles.fullWidth,
+        { backgroundColor: applyOpacity(colors.accent, 0.1) },
+      ]}
+    >
       <ThemedText variant="small" numberOfLines={3}>
         {prefix}
         <ThemedText variant="smallStrong" color="link">
@@ -35,4 +45,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.sm,
     borderRadius: RADIUS.field,
   },
+  fullWidth: { marginLeft: -AVATAR_COLUMN_WIDTH },
 });
