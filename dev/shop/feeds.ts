@@ -30,7 +30,7 @@ export function buildFeed(partner: Partner, origins: ShopOrigins): Feed {
   }
 }
 
-function buildGoogleRow(product: ShopProduct, origins: ShopOrigins): FeedRow {
+export function buildGoogleRow(product: ShopProduct, origins: ShopOrigins): FeedRow {
   return {
     id: product.feedId,
     title: product.title,
@@ -79,7 +79,7 @@ ${items.join("\n")}
 `;
 }
 
-function formatDelimited(rows: FeedRow[], delimiter: string): string {
+export function formatDelimited(rows: FeedRow[], delimiter: string): string {
   const header = Object.keys(rows[0] ?? {});
   const quotedRows = rows.map((row) =>
     Object.values(row).map((value) => `"${value.replaceAll('"', '""')}"`),

@@ -1,7 +1,8 @@
 import { onTestFinished } from "vitest";
 import { createScheduler, type Scheduler } from "@/stores/reminders/reminder-scheduler";
 import { createFakePushGateway, type FakePushGateway } from "../fakes/fake-push-gateway";
-import { type TestPhone, waitForState } from "./test-phone";
+import { waitForState } from "../support/wait-for-state";
+import type { TestPhone } from "./test-phone";
 
 export interface SchedulingPhone extends TestPhone {
   gateway: FakePushGateway;

@@ -1,5 +1,4 @@
 import { onTestFinished } from "vitest";
-import type { StoreApi } from "zustand/vanilla";
 import type { Edit, Records } from "@/logic/records";
 import { type AppStores, createAppStores } from "@/stores/app-stores";
 import type { ApplyEditsResult } from "@/stores/records-store";
@@ -11,6 +10,7 @@ import {
 } from "../fakes/fake-key-value-storage";
 import { createFakeNetworkMonitor, type FakeNetworkMonitor } from "../fakes/fake-network-monitor";
 import { createFakeTokenStorage } from "../fakes/fake-token-storage";
+import { waitForState } from "../support/wait-for-state";
 
 export interface TestPhoneServices extends StoreServices {
   keyValueStorage: FakeKeyValueStorage;
@@ -74,18 +74,4 @@ export async function startTestPhone(
       return startTestPhone(services);
     },
   };
-}
-
-export function waitForState<TState>(
-  store: StoreApi<TState>,
-  predicate: (state: TState) => boolean,
-): Promise<void> {
-  if (predicate(store.getState())) return Promise.resolve();
-  return new Promise((resolve) => {
-    const unsubscribe = store.subscribe((state) => {
-      if (!predicate(state)) return;
-      unsubscribe();
-      resolve();
-    });
-  });
 }

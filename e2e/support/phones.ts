@@ -1,11 +1,7 @@
 import { buildSettings } from "@dev/builders";
 import { requireSuccess } from "@dev/support/api-client";
-import {
-  startTestPhone,
-  type TestPhone,
-  type TestPhoneServices,
-  waitForState,
-} from "@dev/testing/test-phone";
+import { waitForState } from "@dev/support/wait-for-state";
+import { startTestPhone, type TestPhone, type TestPhoneServices } from "@dev/testing/test-phone";
 import type { Edit, Records } from "@/logic/records";
 import { buildSnapshot } from "@/services/sync/snapshot";
 import type { SyncStatus } from "@/stores/sync-store";

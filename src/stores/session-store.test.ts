@@ -1,6 +1,7 @@
 import { buildContact } from "@dev/builders";
+import { waitForState } from "@dev/support/wait-for-state";
 import { createTestAccount, TEST_EMAIL } from "@dev/testing/test-account";
-import { startTestPhone, waitForState } from "@dev/testing/test-phone";
+import { startTestPhone } from "@dev/testing/test-phone";
 import { describe, expect, it, vi } from "vitest";
 
 const OTHER_EMAIL = "jonas@example.com";

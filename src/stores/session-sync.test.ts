@@ -1,7 +1,7 @@
 import { buildContact, buildNote } from "@dev/builders";
 import { createFakeClock } from "@dev/fakes/fake-clock";
+import { waitForState } from "@dev/support/wait-for-state";
 import { createTestAccount, TEST_EMAIL } from "@dev/testing/test-account";
-import { waitForState } from "@dev/testing/test-phone";
 import { focusManager } from "@tanstack/react-query";
 import { afterEach, describe, expect, it, vi } from "vitest";
 

@@ -1,4 +1,4 @@
-import { waitForState } from "@dev/testing/test-phone";
+import { waitForState } from "@dev/support/wait-for-state";
 import { describe, expect } from "vitest";
 import { lockTable, terminateConnections } from "../../support/database-faults";
 import {

@@ -1,6 +1,6 @@
 import { buildSettings } from "@dev/builders";
+import { waitForState } from "@dev/support/wait-for-state";
 import { startScheduler } from "@dev/testing/scheduling-phone";
-import { waitForState } from "@dev/testing/test-phone";
 import { describe, expect } from "vitest";
 import { allocateEmail, signIn } from "../../support/accounts";
 import { createBackup } from "../../support/database-faults";

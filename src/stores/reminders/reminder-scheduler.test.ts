@@ -1,8 +1,8 @@
 import { buildContact, buildNote, buildSettings } from "@dev/builders";
 import { createFakePushGateway } from "@dev/fakes/fake-push-gateway";
+import { waitForState } from "@dev/support/wait-for-state";
 import { startScheduler } from "@dev/testing/scheduling-phone";
 import { createTestAccount, TEST_EMAIL } from "@dev/testing/test-account";
-import { waitForState } from "@dev/testing/test-phone";
 import { focusManager } from "@tanstack/react-query";
 import { afterEach, describe, expect, it, vi } from "vitest";
 import { buildDeleteEdits } from "@/logic/edits";

@@ -72,6 +72,13 @@ func (s *Sink) Messages() []ReceivedMessage {
 	return slices.Clone(s.messages)
 }
 
+// CountMessages returns the number of accepted messages without copying them.
+func (s *Sink) CountMessages() int {
+	s.mutex.Lock()
+	defer s.mutex.Unlock()
+	return len(s.messages)
+}
+
 type sinkSession struct {
 	sink    *Sink
 	message ReceivedMessage
