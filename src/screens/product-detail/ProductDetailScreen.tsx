@@ -21,7 +21,6 @@ import type { Contact, Product } from "@/logic/records";
 import type { StackScreenProps } from "@/navigation/routes";
 import { getErrorBody } from "@/services/api/api-error";
 import { SPACE } from "@/theme/metrics";
-import { AddressCard } from "./AddressCard";
 import { CheckoutFooter } from "./CheckoutFooter";
 import { PartnerNotice } from "./PartnerNotice";
 import { ProductOverview } from "./ProductOverview";
@@ -115,7 +114,6 @@ export function ProductDetailScreen({
             filters={filters}
             onFindSimilar={() => findSimilarProducts(product)}
           />
-          {recipient && <AddressCard contact={recipient.contact} />}
           {isNarrow && <PartnerNotice partner={product.partner} />}
         </ScrollBody>
       ) : (

@@ -12,6 +12,7 @@ import { getPurchaseStatus, type Recipient } from "@/logic/gifts";
 import { getShortName } from "@/logic/names";
 import type { Product } from "@/logic/records";
 import { SPACE } from "@/theme/metrics";
+import { AddressCard } from "./AddressCard";
 
 const MAX_LARGE_TITLE_LENGTH = 48;
 // Matches the first letter of "Hiking", but not of "DIY".
@@ -78,6 +79,7 @@ export function ProductOverview({
           ))}
         </WrappingRow>
       </View>
+      {recipient && <AddressCard contact={recipient.contact} />}
       {product.description !== "" && (
         <ThemedText color="textSecondary">{product.description}</ThemedText>
       )}
