@@ -1,14 +1,9 @@
 import { buildRecords } from "@dev/builders";
 import { buildDemoProducts } from "@dev/shop/shop-products";
 import { getShortName } from "@/logic/names";
+import { openContact } from "../support/contact-steps";
 import { test } from "../support/fixtures";
-import {
-  getProductCards,
-  openContact,
-  openGiftIdeas,
-  pressButton,
-  submitBudget,
-} from "../support/gift-steps";
+import { getProductCards, openGiftIdeas, pressButton, submitBudget } from "../support/gift-steps";
 import { openDrawerEntry } from "../support/navigation";
 
 const SEARCH_URL = "**/api/products?*";
@@ -182,7 +177,7 @@ test("Product detail without a recipient or address", async ({
 
 test("Gift history", async ({ page, t, openApp, getSampleContact, captureScreen }) => {
   await openApp();
-  await openContact(page, t, getSampleContact("Anna Berger"));
+  await openContact(page, t, getSampleContact("Anna Berger").name);
   const givenRow = page.getByRole("button", { name: t("giftHistory.status.given") });
   await givenRow.scrollIntoViewIfNeeded();
   await captureScreen("gift-history");

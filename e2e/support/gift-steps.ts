@@ -1,10 +1,10 @@
 import type { Locator, Page } from "@playwright/test";
 import type { TFunction } from "i18next";
 import type { Contact } from "@/logic/records";
-import { openDrawerEntry } from "./navigation";
+import { getButton, openContact } from "./contact-steps";
 
 export async function pressButton(page: Page, name: string): Promise<void> {
-  await page.getByRole("button", { name, exact: true }).last().click();
+  await getButton(page, name).last().click();
 }
 
 /** The product cards of the visible grid. Each is named "title, partner, price". */
@@ -12,14 +12,8 @@ export function getProductCards(page: Page): Locator {
   return page.getByTestId("product-grid").getByRole("button", { name: /, .*€/ });
 }
 
-export async function openContact(page: Page, t: TFunction, { name }: Contact): Promise<void> {
-  await openDrawerEntry(page, t, "contacts");
-  await page.getByRole("searchbox").fill(name);
-  await page.getByRole("button", { name }).first().click();
-}
-
 export async function openGiftIdeas(page: Page, t: TFunction, contact: Contact): Promise<void> {
-  await openContact(page, t, contact);
+  await openContact(page, t, contact.name);
   await pressButton(page, t("contactDetail.findGift"));
   await getProductCards(page).first().waitFor();
 }
