@@ -1,4 +1,4 @@
-import { compareStrings, groupBy } from "./collections";
+import { compareStrings, groupBy, memoize } from "./collections";
 import { foldText } from "./text";
 
 const OTHER_SECTION_TITLE = "#";
@@ -18,16 +18,16 @@ export interface AlphabeticalSection<TItem> {
 }
 
 // One key decides both the order and the section, so a section is never split.
-function getSortKey(name: string): string {
+const getSortKey = memoize(({ name }: Named): string => {
   const key = foldText(name).replace(LEADING_SYMBOLS, "");
   return FIRST_LETTER.test(key) ? key : OTHER_SECTION_PREFIX + key;
-}
+}, new WeakMap());
 
 function sortWithKeys<TItem extends Named>(
   items: readonly TItem[],
 ): { item: TItem; key: string }[] {
   return items
-    .map((item) => ({ item, key: getSortKey(item.name) }))
+    .map((item) => ({ item, key: getSortKey(item) }))
     .sort((first, second) => compareStrings(first.key, second.key));
 }
 

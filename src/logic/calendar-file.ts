@@ -56,17 +56,21 @@ function getYearlyRule({ month, day }: MonthDay): string {
   return month === 2 && day === 29 ? "FREQ=YEARLY;BYMONTH=2;BYMONTHDAY=-1" : "FREQ=YEARLY";
 }
 
-function buildEventLines(occurrence: Occurrence, { now, getTitle }: CalendarOptions): string[] {
-  const { occasion, date } = occurrence;
+function buildEventLines(
+  { occasion, date }: Occurrence,
+  title: string,
+  timestamp: string,
+): string[] {
   return [
     "BEGIN:VEVENT",
     // A stable UID lets a calendar update the event when the file is imported again.
     `UID:${occasion.id}@dearday`,
-    `DTSTAMP:${formatCompactDate(new Date(now).toISOString())}`,
+    `DTSTAMP:${timestamp}`,
     `DTSTART;VALUE=DATE:${formatCompactDate(date)}`,
     `DTEND;VALUE=DATE:${formatCompactDate(addDays(date, 1))}`,
     ...(occasion.repeats_yearly ? [`RRULE:${getYearlyRule(parseDate(occasion.date))}`] : []),
-    `SUMMARY:${escapeText(getTitle(occurrence))}`,
+    // No other line can exceed MAX_LINE_BYTES.
+    foldLine(`SUMMARY:${escapeText(title)}`),
     "TRANSP:TRANSPARENT",
     "END:VEVENT",
   ];
@@ -78,18 +82,21 @@ function buildEventLines(occurrence: Occurrence, { now, getTitle }: CalendarOpti
  */
 export function buildCalendarFile(
   records: OccasionRecords,
-  options: CalendarOptions,
+  { today, now, getTitle }: CalendarOptions,
 ): CalendarFile | null {
-  const occurrences = listUpcomingOccurrences(records, options.today);
+  const occurrences = listUpcomingOccurrences(records, today);
   if (occurrences.length === 0) return null;
+  const timestamp = formatCompactDate(new Date(now).toISOString());
   const lines = [
     "BEGIN:VCALENDAR",
     "VERSION:2.0",
     "PRODID:-//Dearday//Occasions//EN",
     "X-WR-CALNAME:Dearday",
-    ...occurrences.flatMap((occurrence) => buildEventLines(occurrence, options)),
+    ...occurrences.flatMap((occurrence) =>
+      buildEventLines(occurrence, getTitle(occurrence), timestamp),
+    ),
     "END:VCALENDAR",
   ];
-  const content = lines.map((line) => foldLine(line) + LINE_BREAK).join("");
+  const content = lines.join(LINE_BREAK) + LINE_BREAK;
   return { name: "dearday.ics", mimeType: "text/calendar", content };
 }

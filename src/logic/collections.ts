@@ -27,9 +27,16 @@ export function compareStrings(first: string, second: string): number {
   return first < second ? -1 : 1;
 }
 
-/** Caches every result of `compute` for the lifetime of the returned function. */
-export function memoize<TKey, TValue>(compute: (key: TKey) => TValue): (key: TKey) => TValue {
-  const cache = new Map<TKey, TValue>();
+interface Cache<TKey, TValue> {
+  get(key: TKey): TValue | undefined;
+  set(key: TKey, value: TValue): void;
+}
+
+/** Caches every result of `compute`. With a `WeakMap` as `cache`, a result lasts as long as its key. */
+export function memoize<TKey, TValue>(
+  compute: (key: TKey) => TValue,
+  cache: Cache<TKey, TValue> = new Map(),
+): (key: TKey) => TValue {
   return (key) => {
     const cachedValue = cache.get(key);
     if (cachedValue !== undefined) return cachedValue;

@@ -36,13 +36,19 @@ export function formatDate({ year, month, day }: DateParts): string {
   return `${year}-${padTwoDigits(month)}-${padTwoDigits(day)}`;
 }
 
+// Converting through Date is slow, and an account has few distinct dates.
+const getDayNumber = memoize((date: string): number => Date.parse(date) / MS_PER_DAY);
+const formatDayNumber = memoize((dayNumber: number): string =>
+  new Date(dayNumber * MS_PER_DAY).toISOString().slice(0, 10),
+);
+
 export function addDays(date: string, dayCount: number): string {
-  return new Date(Date.parse(date) + dayCount * MS_PER_DAY).toISOString().slice(0, 10);
+  return formatDayNumber(getDayNumber(date) + dayCount);
 }
 
 /** Negative when `to` is before `from`. */
 export function getDaysBetween(from: string, to: string): number {
-  return (Date.parse(to) - Date.parse(from)) / MS_PER_DAY;
+  return getDayNumber(to) - getDayNumber(from);
 }
 
 /** Returns 0 when `month` is outside 1 to 12. */
@@ -52,15 +58,25 @@ export function getDaysInMonth(year: number, month: number): number {
 }
 
 /** 29 February falls on the 28th in a common year. */
+function replaceYear(date: string, year: number): string {
+  const suffix = date.slice(-6);
+  return suffix === "-02-29" ? `${year}-02-${getDaysInMonth(year, 2)}` : year + suffix;
+}
+
 export function getOccurrenceInYear({ month, day }: MonthDay, year: number): string {
-  return formatDate({ year, month, day: Math.min(day, getDaysInMonth(year, month)) });
+  return replaceYear(formatDate({ year, month, day }), year);
+}
+
+/** The first date on or after `today` with the month and day of `date`. */
+export function getNextRecurrence(date: string, today: string): string {
+  const year = getYear(today);
+  const recurrence = replaceYear(date, year);
+  return recurrence >= today ? recurrence : replaceYear(date, year + 1);
 }
 
 /** The first occurrence on or after `today`. */
-export function getNextOccurrence(monthDay: MonthDay, today: string): string {
-  const year = getYear(today);
-  const occurrence = getOccurrenceInYear(monthDay, year);
-  return occurrence >= today ? occurrence : getOccurrenceInYear(monthDay, year + 1);
+export function getNextOccurrence({ month, day }: MonthDay, today: string): string {
+  return getNextRecurrence(formatDate({ year: getYear(today), month, day }), today);
 }
 
 /**
@@ -95,12 +111,17 @@ export function getLocalDate(epochMs: number, timeZone: string): string {
   return `${year}-${month}-${day}`;
 }
 
+// Temporal is slow without a JIT, and every plan resolves the same 400 instants.
+const parseZonedDateTime = memoize(
+  (text: string): number => Temporal.ZonedDateTime.from(text).epochMilliseconds,
+);
+
 /**
  * Epoch milliseconds of `time` ("HH:MM") on `date` in `timeZone`. A skipped local time moves
- * forward and a repeated one takes the first. Slow without a JIT: call it once per distinct date.
+ * forward and a repeated one takes the first.
  */
 export function getReminderInstant(date: string, time: string, timeZone: string): number {
   const localDateTime = `${date}T${time}`;
   if (getDateFormat(timeZone) === null) return Date.parse(localDateTime);
-  return Temporal.PlainDateTime.from(localDateTime).toZonedDateTime(timeZone).epochMilliseconds;
+  return parseZonedDateTime(`${localDateTime}[${timeZone}]`);
 }

@@ -1,6 +1,6 @@
 import { getBirthdayOccasion, isBirthdayOccasion } from "./birthdays";
 import { compareStrings, indexById } from "./collections";
-import { getNextOccurrence, getYear, parseDate } from "./dates";
+import { getNextRecurrence, getYear } from "./dates";
 import {
   type Contact,
   type Draft,
@@ -55,9 +55,8 @@ export function findNextOccurrence(
       return { contact, occasion, date: occasion.date, yearCount: null };
     if (!occasion.repeats_yearly) return null;
   }
-  const originalDate = parseDate(occasion.date);
-  const date = getNextOccurrence(originalDate, fromDate);
-  const yearCount = occasion.has_year ? getYear(date) - originalDate.year : null;
+  const date = getNextRecurrence(occasion.date, fromDate);
+  const yearCount = occasion.has_year ? getYear(date) - getYear(occasion.date) : null;
   return { contact, occasion, date, yearCount };
 }
 

@@ -6,12 +6,18 @@ const NUMBER_PATTERN = /[+\d][\d\s()[\]./\p{Pd}\p{Cf}]{2,}/u;
 const FIRST_OF_TWO_PATTERN = /^(?:\D*\d){9,}?(?=\s*\/[\s(]*0)/;
 const DIALABLE_PATTERN = /^\+?\d{3,17}$/;
 
-/** Returns E.164 for a number with a country code, else its digits, or null without a number. */
-function normalizePhoneNumber(text: string): string | null {
+/** Returns the digits of the first number in `text`, with "+" before a country code, or null. */
+export function extractPhoneNumber(text: string): string | null {
   const numberText = NUMBER_PATTERN.exec(text.normalize("NFKC"))?.[0] ?? "";
   const firstNumberText = FIRST_OF_TWO_PATTERN.exec(numberText)?.[0] ?? numberText;
   const number = parseIncompletePhoneNumber(firstNumberText).replace(/^00/, "+");
-  if (!DIALABLE_PATTERN.test(number)) return null;
+  return DIALABLE_PATTERN.test(number) ? number : null;
+}
+
+/** Returns E.164 for a number with a country code, else its digits, or null without a number. */
+function normalizePhoneNumber(text: string): string | null {
+  const number = extractPhoneNumber(text);
+  if (number === null) return null;
   // Parsing removes the trunk prefix in "+49 (0) 30", and keeps the zero that Italian numbers need.
   return parsePhoneNumberFromString(number)?.number ?? number;
 }

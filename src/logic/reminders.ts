@@ -8,6 +8,7 @@ import type { Contact, Gift, Records, ReminderType } from "./records";
 
 export const REMINDER_HORIZON_DAYS = 400;
 const BELATED_DAYS = 3;
+const DAYS_PER_COMMON_YEAR = 365;
 const TYPE_ORDER: Record<ReminderType, number> = { occasion: 0, gift_search: 1, call: 2 };
 
 export type ReminderRecords = Omit<Records, "notes">;
@@ -30,12 +31,14 @@ function listOccurrences(
   firstDate: string,
   lastDate: string,
 ): Occurrence[] {
+  const lastRecurringDate = addDays(lastDate, -DAYS_PER_COMMON_YEAR);
   const occurrences: Occurrence[] = [];
   for (const entry of resolveOccasions(records)) {
     if (entry.contact.reminders_paused) continue;
     let occurrence = findNextOccurrence(entry, firstDate);
     while (occurrence && occurrence.date <= lastDate) {
       occurrences.push(occurrence);
+      if (occurrence.date > lastRecurringDate) break;
       occurrence = findNextOccurrence(entry, addDays(occurrence.date, 1));
     }
   }
@@ -104,6 +107,7 @@ export function computeReminders(
 
   const reminders: Reminder[] = [];
   for (const occurrence of occurrences) {
+    if (addDays(occurrence.date, -occurrence.occasion.lead_days) > lastDate) continue;
     const occasionReminder = getOccasionReminder(occurrence, overridesById);
     reminders.push(occasionReminder);
     const isUpcoming = occurrence.date >= today && occasionReminder.status !== "done";

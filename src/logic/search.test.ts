@@ -55,6 +55,21 @@ describe("notes", () => {
     ]);
   });
 
+  it("finds the new text of a note that an earlier search has read", () => {
+    searchContacts(index, "pilates");
+    const editedNote = { ...classNote, body: "Pilates on Mondays" };
+
+    const actual = searchContacts(buildSearchIndex([anna], [editedNote]), "pilates");
+
+    expect(actual).toEqual([{ contact: anna, matchedNote: editedNote }]);
+  });
+
+  it("finds words that are spread over several notes", () => {
+    expect(searchContacts(index, "mondays wants")).toEqual([
+      { contact: anna, matchedNote: classNote },
+    ]);
+  });
+
   it("returns the note that contains every word missing from the name", () => {
     expect(searchContacts(index, "anna yoga mat")).toEqual([
       { contact: anna, matchedNote: matNote },

@@ -1,16 +1,14 @@
 import { sortByName } from "./alphabetical";
-import { groupBy } from "./collections";
+import { groupBy, memoize } from "./collections";
 import type { Contact, Note } from "./records";
-import { cleanText, foldText } from "./text";
+import { cleanText, foldText, foldTextWithDigraphs } from "./text";
 
 const MAX_EXCERPT_PREFIX_LENGTH = 24;
 
 interface SearchIndexEntry {
   contact: Contact;
   nameText: string;
-  notes: { note: Note; text: string }[];
-  /** The name and every note, so that one scan rejects a contact. */
-  fullText: string;
+  notes: readonly Note[];
 }
 
 export type SearchIndex = readonly SearchIndexEntry[];
@@ -34,21 +32,21 @@ interface SearchTerm {
   expanded: string;
 }
 
-function expandUmlauts(text: string): string {
-  return text.replace(/[äöü]/gi, "$&e");
-}
-
 /** The searchable form of `text`, with each umlaut in both spellings. Compute it once per text. */
 export function getSearchText(text: string): string {
-  const composedText = text.normalize("NFC");
-  const expandedText = expandUmlauts(composedText);
-  return foldText(expandedText === composedText ? text : `${text}\n${expandedText}`);
+  const plainText = foldText(text);
+  const expandedText = foldTextWithDigraphs(text);
+  return expandedText === plainText ? plainText : `${plainText}\n${expandedText}`;
 }
+
+// An edit replaces only its own record, so every other text stays cached.
+const getNameText = memoize(({ name }: Contact): string => getSearchText(name), new WeakMap());
+const getNoteText = memoize(({ body }: Note): string => getSearchText(body), new WeakMap());
 
 export function parseSearchQuery(query: string): SearchTerm[] {
   return cleanText(query)
     .split(" ")
-    .map((word) => ({ plain: foldText(word), expanded: foldText(expandUmlauts(word)) }));
+    .map((word) => ({ plain: foldText(word), expanded: foldTextWithDigraphs(word) }));
 }
 
 function matchesTerm(searchText: string, term: SearchTerm): boolean {
@@ -65,27 +63,26 @@ export function buildSearchIndex(
   contacts: readonly Contact[],
   notes: readonly Note[],
 ): SearchIndex {
-  const notesByContactId = groupBy(
-    notes.map((note) => ({ note, text: getSearchText(note.body) })),
-    ({ note }) => note.contact_id,
-  );
-  return sortByName(contacts).map((contact) => {
-    const nameText = getSearchText(contact.name);
-    const contactNotes = notesByContactId.get(contact.id) ?? [];
-    const fullText = [nameText, ...contactNotes.map(({ text }) => text)].join("\n");
-    return { contact, nameText, notes: contactNotes, fullText };
-  });
+  const notesByContactId = groupBy(notes, (note) => note.contact_id);
+  return sortByName(contacts).map((contact) => ({
+    contact,
+    nameText: getNameText(contact),
+    notes: notesByContactId.get(contact.id) ?? [],
+  }));
 }
 
+/** Null unless the notes contain every term that the name lacks. Prefers a note with all of them. */
 function findMatchedNote(
   { nameText, notes }: SearchIndexEntry,
   terms: readonly SearchTerm[],
 ): Note | null {
   const noteTerms = terms.filter((term) => !matchesTerm(nameText, term));
-  const match =
-    notes.find(({ text }) => matchesQuery(text, noteTerms)) ??
-    notes.find(({ text }) => noteTerms.some((term) => matchesTerm(text, term)));
-  return match?.note ?? null;
+  if (!matchesQuery(notes.map(getNoteText).join("\n"), noteTerms)) return null;
+  return (
+    notes.find((note) => matchesQuery(getNoteText(note), noteTerms)) ??
+    notes.find((note) => noteTerms.some((term) => matchesTerm(getNoteText(note), term))) ??
+    null
+  );
 }
 
 /** Contacts whose name and notes contain every word of `query`: name matches first, each alphabetical. */
@@ -96,9 +93,10 @@ export function searchContacts(index: SearchIndex, query: string): SearchResult[
   for (const entry of index) {
     if (matchesQuery(entry.nameText, terms)) {
       nameMatches.push({ contact: entry.contact, matchedNote: null });
-    } else if (matchesQuery(entry.fullText, terms)) {
-      noteMatches.push({ contact: entry.contact, matchedNote: findMatchedNote(entry, terms) });
+      continue;
     }
+    const matchedNote = findMatchedNote(entry, terms);
+    if (matchedNote) noteMatches.push({ contact: entry.contact, matchedNote });
   }
   return [...nameMatches, ...noteMatches];
 }

@@ -8,7 +8,7 @@ import {
   MAX_OCCASION_TITLE_LENGTH,
   MAX_PHONE_LENGTH,
 } from "./limits";
-import { getCallUrl } from "./phone-numbers";
+import { extractPhoneNumber } from "./phone-numbers";
 import { cleanMultilineText, cleanText, countCodePoints } from "./text";
 import { getErrorKey } from "./validation";
 
@@ -61,7 +61,7 @@ export function extractCode(text: string): string {
 
 /** Accepts any text with a number that can be dialled, and keeps it as typed. An empty field gives null. */
 export const phoneSchema = lineSchema
-  .refine((text) => text === "" || getCallUrl(text) !== null, getErrorKey("phoneInvalid"))
+  .refine((text) => text === "" || extractPhoneNumber(text) !== null, getErrorKey("phoneInvalid"))
   .refine(hasMaxLength(MAX_PHONE_LENGTH), getErrorKey("phoneTooLong"))
   .transform((text) => text || null);
 

@@ -1,7 +1,10 @@
+import { memoize } from "./collections";
+
 // Control characters other than tab and line feed, and the invisible marks that pasted text carries.
 // Joiners (U+200C, U+200D) stay, because emoji and some scripts need them.
 const INVISIBLE_CHARACTERS =
   /(?![\t\n])[\p{Cc}\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060\u2066-\u2069\uFEFF]/gu;
+const NON_ASCII_CHARACTERS = /[\u0080-\uFFFF]/g;
 const COMBINING_ACCENTS = /[\u0300-\u036F]/g;
 
 // Characters that Unicode normalisation does not reduce to ASCII.
@@ -17,7 +20,7 @@ const ASCII_REPLACEMENTS: Record<string, string> = {
   ı: "i",
   "’": "'",
 };
-const REPLACED_CHARACTERS = new RegExp(`[${Object.keys(ASCII_REPLACEMENTS).join("")}]`, "g");
+const UMLAUT_DIGRAPHS: Record<string, string> = { ä: "ae", ö: "oe", ü: "ue" };
 
 /** Trims `text` and removes control characters, keeping line breaks. */
 export function cleanMultilineText(text: string): string {
@@ -34,11 +37,23 @@ export function countCodePoints(text: string): number {
   return Array.from(text).length;
 }
 
+const foldCharacter = memoize((character: string): string => {
+  const baseCharacter = character.normalize("NFD").replace(COMBINING_ACCENTS, "");
+  return ASCII_REPLACEMENTS[baseCharacter] ?? baseCharacter;
+});
+
 /** Lower case without accents, for searching and sorting. */
 export function foldText(text: string): string {
+  return text.toLowerCase().replace(NON_ASCII_CHARACTERS, foldCharacter);
+}
+
+/** Like `foldText`, but spells umlauts as "ae", "oe" and "ue". */
+export function foldTextWithDigraphs(text: string): string {
   return text
+    .normalize("NFC")
     .toLowerCase()
-    .normalize("NFD")
-    .replace(COMBINING_ACCENTS, "")
-    .replace(REPLACED_CHARACTERS, (character) => ASCII_REPLACEMENTS[character] ?? character);
+    .replace(
+      NON_ASCII_CHARACTERS,
+      (character) => UMLAUT_DIGRAPHS[character] ?? foldCharacter(character),
+    );
 }

@@ -2,14 +2,21 @@ import { z } from "zod";
 import type { Change, Edit } from "@/logic/records";
 import { errorCodeValues } from "../api/schema.gen";
 
-const changeEnvelopeSchema = z.object({
-  type: z.string(),
-  record: z.object({ id: z.string(), updated_at: z.string() }),
-});
+/**
+ * The record's own fields are not validated: a rejected change is stored with invalid ones.
+ * This runs for every record at launch, where a nested schema is slow.
+ */
+function hasChangeEnvelope(value: unknown): boolean {
+  const { type, record } = (value ?? {}) as Partial<Change>;
+  return (
+    typeof type === "string" &&
+    typeof record?.id === "string" &&
+    typeof record.updated_at === "string"
+  );
+}
 
 export const localRecordSchema = z.object({
-  // The record's own fields are not validated: a rejected change is stored with invalid ones.
-  change: z.custom<Change>((value) => changeEnvelopeSchema.safeParse(value).success),
+  change: z.custom<Change>(hasChangeEnvelope),
   /** True until the server has acknowledged `change`. A rejected change stays pending. */
   isPending: z.boolean(),
   /** The `updated_at` of the server's version, or null when the server is not known to have one. */
