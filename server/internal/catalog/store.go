@@ -1,11 +1,14 @@
 package catalog
 
 import (
+	"cmp"
 	"context"
 	"fmt"
+	"strings"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5/pgxpool"
+	"golang.org/x/sync/errgroup"
 
 	"dearday/server/internal/catalog/feed"
 	"dearday/server/internal/postgres"
@@ -41,46 +44,51 @@ func ImportProducts(ctx context.Context, pool *pgxpool.Pool, reader *Reader) (de
 	return deactivatedCount, err
 }
 
+// upsertProducts reads the next batch while PostgreSQL stores the previous one.
 func upsertProducts(ctx context.Context, queries *db.Queries, reader *Reader, importID uuid.UUID) error {
-	batch := make([]db.UpsertProductsParams, 0, upsertBatchSize)
-	flushBatch := func() error {
-		if err := queries.UpsertProducts(ctx, batch).Close(); err != nil {
-			return fmt.Errorf("store products: %w", err)
-		}
-		batch = batch[:0]
-		return nil
+	writer, writerContext := errgroup.WithContext(ctx)
+	// The transaction's connection runs one statement at a time.
+	writer.SetLimit(1)
+
+	emptyBatch := db.UpsertProductsParams{Partner: reader.options.Partner, ImportID: importID}
+	batch := emptyBatch
+	flushBatch := func() {
+		fullBatch := batch
+		batch = emptyBatch
+		writer.Go(func() error {
+			if err := queries.UpsertProducts(writerContext, fullBatch); err != nil {
+				return fmt.Errorf("store products: %w", err)
+			}
+			return nil
+		})
 	}
 
 	feedPosition := 0
-	err := reader.ForEachProduct(func(product Product) error {
+	readErr := reader.ForEachProduct(func(product Product) error {
 		feedPosition++
-		batch = append(batch, buildUpsertParams(product, feedPosition, importID))
-		if len(batch) < upsertBatchSize {
-			return nil
+		appendProduct(&batch, product, feedPosition)
+		if len(batch.Ids) == upsertBatchSize {
+			flushBatch()
 		}
-		return flushBatch()
+		return writerContext.Err()
 	})
-	if err != nil {
-		return err
+	if readErr == nil {
+		flushBatch()
 	}
-	return flushBatch()
+	return cmp.Or(writer.Wait(), readErr)
 }
 
-func buildUpsertParams(product Product, feedPosition int, importID uuid.UUID) db.UpsertProductsParams {
-	return db.UpsertProductsParams{
-		ID:           product.ID,
-		Partner:      product.Partner,
-		Title:        product.Title,
-		Description:  product.Description,
-		Category:     product.Category,
-		PriceCents:   product.PriceCents,
-		MinAge:       product.MinAge,
-		MaxAge:       product.MaxAge,
-		Interests:    product.Interests,
-		ImageURL:     product.ImageURL,
-		DeeplinkURL:  product.DeeplinkURL,
-		Popularity:   product.Popularity,
-		FeedPosition: feedPosition,
-		ImportID:     importID,
-	}
+func appendProduct(batch *db.UpsertProductsParams, product Product, feedPosition int) {
+	batch.Ids = append(batch.Ids, product.ID)
+	batch.Titles = append(batch.Titles, product.Title)
+	batch.Descriptions = append(batch.Descriptions, product.Description)
+	batch.Categories = append(batch.Categories, product.Category)
+	batch.PricesCents = append(batch.PricesCents, product.PriceCents)
+	batch.MinAges = append(batch.MinAges, product.MinAge)
+	batch.MaxAges = append(batch.MaxAges, product.MaxAge)
+	batch.InterestLists = append(batch.InterestLists, strings.Join(product.Interests, ","))
+	batch.ImageUrls = append(batch.ImageUrls, product.ImageURL)
+	batch.DeeplinkUrls = append(batch.DeeplinkUrls, product.DeeplinkURL)
+	batch.Popularities = append(batch.Popularities, product.Popularity)
+	batch.FeedPositions = append(batch.FeedPositions, feedPosition)
 }

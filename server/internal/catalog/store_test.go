@@ -116,6 +116,26 @@ func TestFailedImportChangesNothing(t *testing.T) {
 	}
 }
 
+func TestImportStoresEveryBatch(t *testing.T) {
+	t.Parallel()
+	pool := postgrestest.NewPool(t)
+
+	require.NoError(t, importFeed(t, pool, "A", buildFeed(1, 2*upsertBatchSize, "10")))
+
+	assert.Len(t, listActiveProducts(t, pool), 2*upsertBatchSize)
+}
+
+func TestImportReturnsTheDatabaseErrorOfAnEarlierBatch(t *testing.T) {
+	t.Parallel()
+	pool := postgrestest.NewPool(t)
+	_, err := pool.Exec(t.Context(), "ALTER TABLE products ADD CONSTRAINT rejects_first_product CHECK (id <> 'A:1')")
+	require.NoError(t, err)
+
+	err = importFeed(t, pool, "A", buildFeed(1, 3*upsertBatchSize, "10"))
+
+	assert.ErrorContains(t, err, "rejects_first_product")
+}
+
 func TestConcurrentImportsOfOnePartnerLeaveOneFeedActive(t *testing.T) {
 	t.Parallel()
 	pool := postgrestest.NewPool(t)

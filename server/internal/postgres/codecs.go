@@ -17,8 +17,8 @@ func registerCodecs(_ context.Context, connection *pgx.Conn) error {
 	return nil
 }
 
-// uuidCodec scans uuid.UUID from its 16 bytes. By default, pgx formats each value as text for
-// sql.Scanner, which parses it again.
+// uuidCodec transfers uuid.UUID as its 16 bytes. By default, pgx goes through sql.Scanner and
+// driver.Valuer, which format each value as text and parse it again.
 type uuidCodec struct {
 	pgtype.UUIDCodec
 }
@@ -28,6 +28,20 @@ func (c uuidCodec) PlanScan(typeMap *pgtype.Map, oid uint32, format int16, targe
 		return uuidScanPlan{}
 	}
 	return c.UUIDCodec.PlanScan(typeMap, oid, format, target)
+}
+
+func (c uuidCodec) PlanEncode(typeMap *pgtype.Map, oid uint32, format int16, value any) pgtype.EncodePlan {
+	if _, isUUID := value.(uuid.UUID); isUUID && format == pgtype.BinaryFormatCode {
+		return uuidEncodePlan{}
+	}
+	return c.UUIDCodec.PlanEncode(typeMap, oid, format, value)
+}
+
+type uuidEncodePlan struct{}
+
+func (uuidEncodePlan) Encode(value any, buffer []byte) ([]byte, error) {
+	id := value.(uuid.UUID)
+	return append(buffer, id[:]...), nil
 }
 
 type uuidScanPlan struct{}

@@ -21,6 +21,8 @@ sql:
           - { db_type: date, nullable: true, go_type: { import: time, type: Time, pointer: true } }
           - { db_type: pg_catalog.int4, go_type: int }
           - { db_type: pg_catalog.int4, nullable: true, go_type: { type: int, pointer: true } }
+          # Array parameters of this type have NULL elements.
+          - { db_type: float8, go_type: { type: float64, pointer: true } }
           - { column: contacts.address, go_type: { import: dearday/server/internal/api, type: Address, pointer: true } }
           - { column: contacts.interests, go_type: { import: dearday/server/internal/api, type: Interest, slice: true } }
           - { column: feedback.diagnostics, go_type: { import: dearday/server/internal/api, type: Diagnostics, pointer: true } }

@@ -2,14 +2,16 @@
 -- Serialises imports of one partner, which would otherwise deactivate each other's products or deadlock.
 SELECT pg_advisory_xact_lock(hashtextextended('partner:' || @partner::text, 0));
 
--- name: UpsertProducts :batchexec
+-- name: UpsertProducts :exec
+-- Each element of interest_lists holds comma-separated slugs, because nested arrays must have equal lengths.
 INSERT INTO products (
     id, partner, title, description, category, price_cents, min_age, max_age, interests,
     image_url, deeplink_url, active, popularity, feed_position, import_id
-) VALUES (
-    @id, @partner, @title, @description, @category, @price_cents, @min_age, @max_age, @interests,
-    @image_url, @deeplink_url, true, @popularity, @feed_position, @import_id
 )
+SELECT unnest(@ids::text[]), @partner, unnest(@titles::text[]), unnest(@descriptions::text[]), unnest(@categories::text[]),
+    unnest(@prices_cents::integer[]), unnest(@min_ages::integer[]), unnest(@max_ages::integer[]),
+    string_to_array(unnest(@interest_lists::text[]), ','), unnest(@image_urls::text[]), unnest(@deeplink_urls::text[]), true,
+    unnest(@popularities::float8[]), unnest(@feed_positions::integer[]), @import_id
 ON CONFLICT (id) DO UPDATE SET
     title = excluded.title, description = excluded.description, category = excluded.category,
     price_cents = excluded.price_cents, min_age = excluded.min_age, max_age = excluded.max_age,
