@@ -38,7 +38,7 @@ type ranking struct {
 }
 
 type candidate struct {
-	index      int32
+	index      uint32
 	score      int
 	salesRank  int32
 	tieBreaker uint64
@@ -49,7 +49,7 @@ type candidate struct {
 func rankProducts(products *snapshot, search query) ranking {
 	interests := products.interestIndexes.buildMask(search.interests...)
 	category := products.categoryIndexes.buildMask(search.category)
-	isExcluded, isViewed := products.flagProducts(search.excludedIDs), products.flagProducts(search.viewedIDs)
+	excluded, viewed := products.buildIndexSet(search.excludedIDs), products.buildIndexSet(search.viewedIDs)
 	random := rand.NewPCG(search.seed, 0)
 
 	// Only a partner's best four can reach the page, so the other candidates are never sorted.
@@ -61,25 +61,29 @@ func rankProducts(products *snapshot, search query) ranking {
 			continue
 		}
 		matchCount++
-		if isExcluded[product.index] {
+		if excluded.contains(product.index) {
 			continue
 		}
 		candidateCount++
 
-		current := candidate{index: product.index, tieBreaker: random.Uint64()}
+		current := candidate{index: product.index}
 		current.score = pointsPerInterest * bits.OnesCount64(uint64(product.interests&interests))
 		if isInCategory {
 			current.score += categoryPoints
 		}
-		if isViewed[product.index] {
+		if viewed.contains(product.index) {
 			current.score -= recentViewPenalty
 		}
 		if len(search.interests) == 0 {
 			current.salesRank = product.salesRank
 		}
-		if best := bestByPartner[product.partnerIndex]; len(best) < maxProductsPerPartner || current.ranksBefore(best[len(best)-1]) {
-			bestByPartner[product.partnerIndex] = insertCandidate(best, current, maxProductsPerPartner)
+		best := bestByPartner[product.partnerIndex]
+		// Most candidates lose even with the lowest tie breaker, and need no random number.
+		if len(best) == maxProductsPerPartner && !current.ranksBefore(best[len(best)-1]) {
+			continue
 		}
+		current.tieBreaker = random.Uint64()
+		bestByPartner[product.partnerIndex] = insertCandidate(best, current, maxProductsPerPartner)
 	}
 
 	var page []candidate

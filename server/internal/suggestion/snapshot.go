@@ -14,7 +14,7 @@ type snapshot struct {
 	// entries is sorted by price. productIDs has the same order.
 	entries         []entry
 	productIDs      []string
-	indexesByID     map[string]int32
+	indexesByID     map[string]uint32
 	partnerIndexes  nameIndexes
 	categoryIndexes nameIndexes
 	interestIndexes nameIndexes
@@ -24,7 +24,7 @@ type snapshot struct {
 type entry struct {
 	interests  bitmask
 	category   bitmask
-	index      int32
+	index      uint32
 	priceCents int32
 	// salesRank is 1 for each partner's best-selling product. Partners' own figures are not comparable.
 	salesRank      int32
@@ -34,6 +34,9 @@ type entry struct {
 
 // bitmask is a set of up to 64 interests or categories.
 type bitmask uint64
+
+// indexSet has one bit per entry of a snapshot.
+type indexSet []uint64
 
 // nameIndexes numbers distinct names from 0.
 type nameIndexes map[string]int
@@ -46,7 +49,7 @@ func newSnapshot(products []db.ListRankableProductsRow) *snapshot {
 	result := &snapshot{
 		entries:         make([]entry, len(products)),
 		productIDs:      make([]string, len(products)),
-		indexesByID:     make(map[string]int32, len(products)),
+		indexesByID:     make(map[string]uint32, len(products)),
 		partnerIndexes:  nameIndexes{},
 		categoryIndexes: nameIndexes{},
 		interestIndexes: nameIndexes{},
@@ -56,11 +59,11 @@ func newSnapshot(products []db.ListRankableProductsRow) *snapshot {
 		result.categoryIndexes.addNames(product.Category)
 		result.interestIndexes.addNames(product.Interests...)
 		result.productIDs[index] = product.ID
-		result.indexesByID[product.ID] = int32(index)
+		result.indexesByID[product.ID] = uint32(index)
 		result.entries[index] = entry{
 			interests:    result.interestIndexes.buildMask(product.Interests...),
 			category:     result.categoryIndexes.buildMask(product.Category),
-			index:        int32(index),
+			index:        uint32(index),
 			priceCents:   int32(product.PriceCents),
 			salesRank:    int32(product.SalesRank),
 			partnerIndex: uint16(result.partnerIndexes[product.Partner]),
@@ -77,15 +80,19 @@ func (s *snapshot) getPriceRange(minCents, maxCents int) []entry {
 	return s.entries[start:end]
 }
 
-// flagProducts returns, for each entry index, whether productIDs contains that product.
-func (s *snapshot) flagProducts(productIDs []string) []bool {
-	flags := make([]bool, len(s.entries))
+// buildIndexSet ignores the ids of inactive products.
+func (s *snapshot) buildIndexSet(productIDs []string) indexSet {
+	set := make(indexSet, len(s.entries)/64+1)
 	for _, id := range productIDs {
 		if index, exists := s.indexesByID[id]; exists {
-			flags[index] = true
+			set[index/64] |= 1 << (index % 64)
 		}
 	}
-	return flags
+	return set
+}
+
+func (s indexSet) contains(index uint32) bool {
+	return s[index/64]&(1<<(index%64)) != 0
 }
 
 func (e *entry) fitsAge(age *int) bool {
