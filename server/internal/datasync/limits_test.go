@@ -12,11 +12,17 @@ import (
 	"dearday/server/internal/apitest"
 )
 
+// raiseRevision uses up one revision per inserted row, as a push does.
+func (f fixture) raiseRevision(rowCount int) {
+	f.server.ExecuteSQL(`UPDATE users SET revision = revision + $2 WHERE id = $1`, f.client.UserID, rowCount)
+}
+
 func (f fixture) insertContacts(contactCount int) {
 	f.server.ExecuteSQL(`
 		INSERT INTO contacts (user_id, id, name, relation, interests, reminders_paused, created_at, updated_at, revision)
 		SELECT $1, gen_random_uuid(), 'Anna', 'friend', '{}', false, now(), now(), 1 FROM generate_series(1, $2)`,
 		f.client.UserID, contactCount)
+	f.raiseRevision(contactCount)
 }
 
 func (f fixture) insertNotes(noteCount int) {
@@ -24,6 +30,7 @@ func (f fixture) insertNotes(noteCount int) {
 		INSERT INTO notes (user_id, id, contact_id, body, created_at, updated_at, revision)
 		SELECT $1, gen_random_uuid(), $2, 'Tea', now(), now(), 1 FROM generate_series(1, $3)`,
 		f.client.UserID, f.contact.ID, noteCount)
+	f.raiseRevision(noteCount)
 }
 
 func (f fixture) insertTombstones(tombstoneCount int) {
@@ -31,6 +38,7 @@ func (f fixture) insertTombstones(tombstoneCount int) {
 		INSERT INTO tombstones (user_id, id, record_type, updated_at, revision)
 		SELECT $1, generate_series(1, $2)::text, 'reminder_override', now(), 1`,
 		f.client.UserID, tombstoneCount)
+	f.raiseRevision(tombstoneCount)
 }
 
 func TestPushAccepts200Changes(t *testing.T) {

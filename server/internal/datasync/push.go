@@ -101,7 +101,7 @@ func applyChanges(ctx context.Context, queries *db.Queries, userID uuid.UUID, re
 		return appliedBatch{}, err
 	}
 	resolver := resolver{versions: versions, revision: revision, writes: newWriteBatch(userID)}
-	if slices.ContainsFunc(changes, resolver.isSubjectToLimits) {
+	if slices.ContainsFunc(changes, resolver.canExceedLimit) {
 		counts, err := queries.CountRecords(ctx, userID)
 		if err != nil {
 			return appliedBatch{}, fmt.Errorf("count records: %w", err)

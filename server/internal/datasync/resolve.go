@@ -25,7 +25,7 @@ type outcome struct {
 type resolver struct {
 	versions versionMap
 	revision int64
-	// The counts are read only for a request that can raise one of them.
+	// The counts are read only for a request that can exceed a limit.
 	contactCount int
 	recordCount  int
 	keyCount     int
@@ -42,8 +42,14 @@ func (r *resolver) hasNewKey(change change) bool {
 	return change.err == nil && !found
 }
 
-func (r *resolver) isSubjectToLimits(change change) bool {
-	return r.isCreation(change) || r.hasNewKey(change)
+// canExceedLimit spares most requests the counting of the account. Every key has used up a
+// revision, so no count is higher than the revision.
+func (r *resolver) canExceedLimit(change change) bool {
+	lowestLimit := int64(maxRecordCount)
+	if change.key.recordType == typeContact {
+		lowestLimit = maxContactCount
+	}
+	return (r.isCreation(change) || r.hasNewKey(change)) && r.revision+maxChangeCount > lowestLimit
 }
 
 func (r *resolver) resolveChange(change change) outcome {
