@@ -1,9 +1,10 @@
 package datasync
 
 import (
-	"encoding/json"
 	"reflect"
 	"time"
+
+	"github.com/goccy/go-json"
 
 	"dearday/server/internal/api"
 	"dearday/server/internal/apierror"

@@ -2,10 +2,11 @@ package httpapi
 
 import (
 	"context"
-	"encoding/json"
 	"errors"
 	"net/http"
 	"strconv"
+
+	"github.com/goccy/go-json"
 
 	"dearday/server/internal/api"
 	"dearday/server/internal/apierror"
