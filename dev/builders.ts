@@ -1,3 +1,4 @@
+import type { PlannedNotification } from "@/logic/notification-plan";
 import {
   type Contact,
   type Gift,
@@ -113,6 +114,22 @@ export function buildRecords(fields: Partial<Records> = {}): Records {
     notes: [],
     gifts: [],
     reminderOverrides: [],
+    ...fields,
+  };
+}
+
+export function buildPlannedNotification(
+  fields: Partial<PlannedNotification> = {},
+): PlannedNotification {
+  return {
+    id: "reminders:2027-05-12",
+    date: "2027-05-12",
+    dueAt: Date.parse("2027-05-12T07:00:00Z"),
+    title: "Anna Berger",
+    body: "Anna turns 37 today",
+    target: { screen: "contact", contactId: "anna" },
+    contactIds: ["anna"],
+    hasCallActions: false,
     ...fields,
   };
 }

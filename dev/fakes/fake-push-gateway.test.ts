@@ -1,5 +1,5 @@
 import { expect, it, vi } from "vitest";
-import { buildPlannedNotification } from "../notification-builders";
+import { buildPlannedNotification } from "../builders";
 import { createFakePushGateway } from "./fake-push-gateway";
 
 const earlier = buildPlannedNotification({ id: "earlier", dueAt: 1000 });

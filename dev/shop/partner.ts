@@ -1,6 +1,6 @@
 import type { Category, Interest } from "@/logic/records";
 
-export type FeedFormat = "google-xml" | "google-tsv" | "awin-csv";
+type FeedFormat = "google-xml" | "google-tsv" | "awin-csv";
 
 export interface Listing {
   title: string;

@@ -13,7 +13,7 @@ import { createFakeNetworkMonitor } from "../fakes/fake-network-monitor";
 import { createFakePushGateway } from "../fakes/fake-push-gateway";
 import { createFakeTokenStorage } from "../fakes/fake-token-storage";
 import { createMemoryApi } from "../memory-api/memory-api";
-import { storeSession } from "../store-session";
+import { storeSession } from "../support/seed-storage";
 import { SAFE_AREA_INSETS, WINDOW_SIZE } from "./screen-metrics";
 
 export const USER_EMAIL = "mara@example.com";

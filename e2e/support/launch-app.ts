@@ -7,7 +7,7 @@ import {
   FONT_SCALE_KEY,
   PERMISSION_KEY,
 } from "@dev/preview/storage-keys";
-import { storeSession } from "@dev/store-session";
+import { storeSession } from "@dev/support/seed-storage";
 import type { Page } from "@playwright/test";
 import type { AddressBookAccess } from "@/services/address-book/address-book";
 import type { NotificationPermission } from "@/services/notifications/push-gateway";

@@ -1,6 +1,6 @@
 import { createFakeKeyValueStorage } from "@dev/fakes/fake-key-value-storage";
 import { createFakeTokenStorage } from "@dev/fakes/fake-token-storage";
-import { type PendingChange, storePendingChanges } from "@dev/store-pending-changes";
+import { type PendingChange, storePendingChanges } from "@dev/support/seed-storage";
 import type { Page } from "@playwright/test";
 
 /** Restarts the signed-in app with `pendingChanges` in its queue. */

@@ -4,7 +4,7 @@ import { createFakeKeyValueStorage } from "@dev/fakes/fake-key-value-storage";
 import { createFakeNetworkMonitor } from "@dev/fakes/fake-network-monitor";
 import { createFakeTokenStorage } from "@dev/fakes/fake-token-storage";
 import { createMemoryApi } from "@dev/memory-api/memory-api";
-import { storeSession } from "@dev/store-session";
+import { storeSession } from "@dev/support/seed-storage";
 import { act, renderHook, waitFor } from "@testing-library/react-native";
 import { useEffect } from "react";
 import { createAppStores } from "@/stores/app-stores";

@@ -60,7 +60,7 @@ export function findNextOccurrence(
   return { contact, occasion, date, yearCount };
 }
 
-export function compareOccurrences(first: Occurrence, second: Occurrence): number {
+function compareOccurrences(first: Occurrence, second: Occurrence): number {
   return (
     compareStrings(first.date, second.date) ||
     compareStrings(first.contact.name, second.contact.name) ||

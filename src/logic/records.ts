@@ -19,7 +19,7 @@ export type Occasion = Schemas["Occasion"];
 export type Note = Schemas["Note"];
 export type Gift = Schemas["Gift"];
 export type ReminderOverride = Schemas["ReminderOverride"];
-export type Tombstone = Schemas["Tombstone"];
+type Tombstone = Schemas["Tombstone"];
 export type Product = Schemas["Product"];
 
 export type Category = Schemas["Category"];

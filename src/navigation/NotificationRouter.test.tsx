@@ -1,6 +1,5 @@
-import { buildContact } from "@dev/builders";
+import { buildContact, buildPlannedNotification } from "@dev/builders";
 import { createFakePushGateway } from "@dev/fakes/fake-push-gateway";
-import { buildPlannedNotification } from "@dev/notification-builders";
 import { goBack, openDrawerEntry, pressButton } from "@dev/testing/phone-actions";
 import { renderApp } from "@dev/testing/render-app";
 import { act, screen, waitFor } from "@testing-library/react-native";

@@ -1,5 +1,5 @@
 import { buildContact, buildNote, buildSettings } from "@dev/builders";
-import { storePendingChanges } from "@dev/store-pending-changes";
+import { storePendingChanges } from "@dev/support/seed-storage";
 import {
   enterText,
   goBack,

@@ -4,7 +4,7 @@ import { createRequestSender, type RequestContext } from "./request-sender";
 import type { components, operations, paths } from "./schema.gen";
 
 export type Schemas = components["schemas"];
-export type ProductQuery = NonNullable<operations["suggestProducts"]["parameters"]["query"]>;
+type ProductQuery = NonNullable<operations["suggestProducts"]["parameters"]["query"]>;
 type PullQuery = NonNullable<operations["pullChanges"]["parameters"]["query"]>;
 
 /** For requests and responses that can reach megabytes. */

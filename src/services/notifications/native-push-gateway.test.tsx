@@ -1,4 +1,4 @@
-import { buildPlannedNotification } from "@dev/notification-builders";
+import { buildPlannedNotification } from "@dev/builders";
 import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
 import { createNativePushGateway } from "./native-push-gateway";
