@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { RecordSection } from "@/components/RecordSection";
 import { ListRow } from "@/components/ui/ListRow";
 import { useFormats } from "@/hooks/use-formats";
 import { useRecords } from "@/hooks/use-records";
@@ -8,7 +9,6 @@ import { getLocalDate } from "@/logic/dates";
 import { listContactNotes } from "@/logic/notes";
 import type { Contact, Note } from "@/logic/records";
 import { NoteSheet } from "./NoteSheet";
-import { RecordSection } from "./RecordSection";
 
 const MAX_NOTE_LINES = 6;
 

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { RecordSection } from "@/components/RecordSection";
 import { ListRow } from "@/components/ui/ListRow";
 import { useRecords } from "@/hooks/use-records";
 import { useSheet } from "@/hooks/use-sheet";
@@ -8,7 +9,6 @@ import { listContactOccurrences } from "@/logic/occasions";
 import type { Contact, Draft, Occasion } from "@/logic/records";
 import { OccasionRow } from "./OccasionRow";
 import { OccasionSheet } from "./OccasionSheet";
-import { RecordSection } from "./RecordSection";
 
 export function OccasionsSection({ contact }: { contact: Contact }): ReactNode {
   const { t } = useTranslation();
@@ -21,6 +21,7 @@ export function OccasionsSection({ contact }: { contact: Contact }): ReactNode {
         title={t("contactDetail.occasions.title")}
         addLabel={t("contactDetail.occasions.add")}
         items={occurrences}
+        expandsOnAdd
         getKey={({ occasion }) => occasion.id}
         renderRow={(occurrence) => (
           <OccasionRow

@@ -2,10 +2,10 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import Animated, { FadeIn, LayoutAnimationConfig, LinearTransition } from "react-native-reanimated";
-import { Card, CardSegment } from "@/components/ui/Card";
-import { LinkButton } from "@/components/ui/LinkButton";
-import { SectionHeader } from "@/components/ui/SectionHeader";
 import { DURATION_MS } from "@/theme/metrics";
+import { Card, CardSegment } from "./ui/Card";
+import { LinkButton } from "./ui/LinkButton";
+import { SectionHeader } from "./ui/SectionHeader";
 
 const INITIAL_ROW_COUNT = 5;
 const ROW_COUNT_STEP = 25;
@@ -16,6 +16,8 @@ interface RecordSectionProps<TItem> {
   addLabel: string;
   items: readonly TItem[];
   emptyRow: ReactNode;
+  /** Makes "Add" show every row, for lists that can sort a new record below the visible ones. */
+  expandsOnAdd?: boolean;
   getKey: (item: TItem) => string;
   renderRow: (item: TItem) => ReactNode;
   onAdd: () => void;
@@ -27,6 +29,7 @@ export function RecordSection<TItem>({
   addLabel,
   items,
   emptyRow,
+  expandsOnAdd = false,
   getKey,
   renderRow,
   onAdd,
@@ -34,11 +37,17 @@ export function RecordSection<TItem>({
   const { t } = useTranslation();
   const [maxRowCount, setMaxRowCount] = useState(INITIAL_ROW_COUNT);
   const visibleItems = items.slice(0, maxRowCount);
+
+  function addRecord(): void {
+    if (expandsOnAdd) setMaxRowCount(Number.POSITIVE_INFINITY);
+    onAdd();
+  }
+
   return (
     <>
       <SectionHeader
         title={title}
-        action={<LinkButton label={t("common.add")} aria-label={addLabel} onPress={onAdd} />}
+        action={<LinkButton label={t("common.add")} aria-label={addLabel} onPress={addRecord} />}
       />
       {items.length === 0 && <Card>{emptyRow}</Card>}
       <LayoutAnimationConfig skipEntering>
