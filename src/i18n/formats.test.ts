@@ -14,6 +14,13 @@ describe("FORMATS", () => {
   });
 
   it.each([
+    ["en", "24\u00a0Apr"],
+    ["de", "24.\u00a0Apr."],
+  ])("keeps a short date in %s on one line", (locale, expected) => {
+    expect(FORMATS[locale].formatShortDayMonth("2026-04-24")).toBe(expected);
+  });
+
+  it.each([
     ["en", "€1,044.90"],
     ["de", "1.044,90\u00a0€"],
   ])("writes a price in %s", (locale, expected) => {

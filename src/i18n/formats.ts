@@ -7,7 +7,7 @@ export interface Formats {
   formatFullDate(date: string): string;
   /** "25 April" */
   formatDayMonth(date: string): string;
-  /** "25 Apr" */
+  /** "25 Apr", with a no-break space */
   formatShortDayMonth(date: string): string;
   /** "Saturday, 25 April" */
   formatWeekdayDayMonth(date: string): string;
@@ -25,6 +25,8 @@ export interface Formats {
   formatNumber(value: number): string;
 }
 
+const NO_BREAK_SPACE = "\u00a0";
+
 function createDateFormatter(
   languageTag: string,
   options: Intl.DateTimeFormatOptions,
@@ -37,6 +39,7 @@ function createDateFormatter(
 function createFormats(languageTag: string): Formats {
   const formatWeekday = createDateFormatter(languageTag, { weekday: "long" });
   const formatDayMonth = createDateFormatter(languageTag, { day: "numeric", month: "long" });
+  const formatShortDate = createDateFormatter(languageTag, { day: "numeric", month: "short" });
   const priceFormat = new Intl.NumberFormat(languageTag, { style: "currency", currency: "EUR" });
   const centsFormat = new Intl.NumberFormat(languageTag, { minimumFractionDigits: 2 });
   const numberFormat = new Intl.NumberFormat(languageTag);
@@ -48,7 +51,7 @@ function createFormats(languageTag: string): Formats {
       year: "numeric",
     }),
     formatDayMonth,
-    formatShortDayMonth: createDateFormatter(languageTag, { day: "numeric", month: "short" }),
+    formatShortDayMonth: (date) => formatShortDate(date).replace(" ", NO_BREAK_SPACE),
     formatWeekdayDayMonth: (date) => `${formatWeekday(date)}, ${formatDayMonth(date)}`,
     formatShortWeekday: createDateFormatter(languageTag, { weekday: "short" }),
     formatShortMonth: createDateFormatter(languageTag, { month: "short" }),
