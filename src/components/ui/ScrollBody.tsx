@@ -3,8 +3,10 @@ import { StyleSheet } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useBottomPadding } from "@/hooks/use-bottom-padding";
+import { useScrollEdges } from "@/hooks/use-scroll-edges";
 import { SCREEN_PADDING, SPACE } from "@/theme/metrics";
 import { ScreenFooter } from "./ScreenFooter";
+import { ScrollDivider } from "./ScrollDivider";
 
 interface ScrollBodyProps extends ComponentProps<typeof KeyboardAwareScrollView> {
   /** The main button. It stays visible above the keyboard and the home indicator. */
@@ -15,13 +17,16 @@ interface ScrollBodyProps extends ComponentProps<typeof KeyboardAwareScrollView>
 export function ScrollBody({
   footer,
   contentContainerStyle,
-  ...scrollProps
+  onScroll,
+  ...viewProps
 }: ScrollBodyProps): ReactNode {
   const insets = useSafeAreaInsets();
   const bottomPadding = useBottomPadding();
   const [footerHeight, setFooterHeight] = useState(0);
+  const { hasContentAbove, hasContentBelow, scrollProps } = useScrollEdges();
   return (
     <>
+      <ScrollDivider isVisible={hasContentAbove} />
       <KeyboardAwareScrollView
         tabIndex={0}
         bottomOffset={footerHeight + SPACE.xxxl}
@@ -32,9 +37,15 @@ export function ScrollBody({
           contentContainerStyle,
         ]}
         {...scrollProps}
+        onScroll={(event) => {
+          scrollProps.onScroll(event);
+          onScroll?.(event);
+        }}
+        {...viewProps}
       />
       {footer && (
         <ScreenFooter
+          hasDivider={hasContentBelow}
           onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height - insets.bottom)}
         >
           {footer}

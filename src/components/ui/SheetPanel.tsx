@@ -10,9 +10,11 @@ import Animated, {
   withTiming,
 } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useScrollEdges } from "@/hooks/use-scroll-edges";
 import { applyOpacity } from "@/theme/colors";
 import { DURATION_MS, RADIUS, SPACE } from "@/theme/metrics";
 import { useTheme } from "@/theme/use-theme";
+import { ScrollDivider } from "./ScrollDivider";
 import { ThemedText } from "./ThemedText";
 
 export interface SheetContent {
@@ -49,6 +51,7 @@ export function SheetPanel({
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const windowHeight = useWindowDimensions().height;
+  const { hasContentAbove, hasContentBelow, scrollProps } = useScrollEdges();
   const offset = useSharedValue(windowHeight);
 
   useEffect(() => {
@@ -106,7 +109,7 @@ export function SheetPanel({
           style={[
             styles.panel,
             hasOwnList && styles.fill,
-            { backgroundColor: colors.surfaceElevated, paddingBottom: insets.bottom + SPACE.sm },
+            { backgroundColor: colors.surfaceElevated, paddingBottom: insets.bottom + SPACE.lg },
             panelStyle,
           ]}
         >
@@ -115,6 +118,7 @@ export function SheetPanel({
               <View style={[styles.handle, { backgroundColor: colors.borderStrong }]} />
             </View>
           </GestureDetector>
+          <ScrollDivider isVisible={hasContentAbove} />
           {hasOwnList ? (
             <View style={[styles.fill, styles.section]}>{body}</View>
           ) : (
@@ -124,10 +128,12 @@ export function SheetPanel({
               keyboardShouldPersistTaps="handled"
               alwaysBounceVertical={false}
               contentContainerStyle={styles.section}
+              {...scrollProps}
             >
               {body}
             </ScrollView>
           )}
+          <ScrollDivider isVisible={hasContentBelow} />
           {footer && <View style={[styles.section, styles.footer]}>{footer}</View>}
         </Animated.View>
       </KeyboardAvoidingView>
@@ -143,6 +149,6 @@ const styles = StyleSheet.create({
   handleArea: { alignItems: "center", paddingTop: SPACE.md, paddingBottom: SPACE.lg },
   handle: { width: 40, height: 4, borderRadius: RADIUS.round },
   heading: { gap: SPACE.sm },
-  section: { gap: SPACE.lg, paddingHorizontal: 20, paddingBottom: SPACE.lg },
-  footer: { gap: SPACE.md, paddingTop: SPACE.xs },
+  section: { gap: SPACE.lg, paddingHorizontal: 20, paddingBottom: SPACE.sm },
+  footer: { gap: SPACE.md, paddingTop: SPACE.md },
 });

@@ -7,11 +7,13 @@ import { Card, CardSegment } from "@/components/ui/Card";
 import { IconLabel } from "@/components/ui/IconLabel";
 import { IntroHeading } from "@/components/ui/IntroHeading";
 import { ScreenFooter } from "@/components/ui/ScreenFooter";
+import { ScrollDivider } from "@/components/ui/ScrollDivider";
 import { SectionHeader } from "@/components/ui/SectionHeader";
 import { ThemedText } from "@/components/ui/ThemedText";
 import { WrappingRow } from "@/components/ui/WrappingRow";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import { useFormats } from "@/hooks/use-formats";
+import { useScrollEdges } from "@/hooks/use-scroll-edges";
 import type { ImportCandidate } from "@/logic/address-book-import";
 import { DURATION_MS, SCREEN_PADDING, SPACE } from "@/theme/metrics";
 import { CandidateRow } from "./CandidateRow";
@@ -71,10 +73,13 @@ function DetailCounts({ selection }: Pick<ReviewStepProps, "selection">): ReactN
 
 export function ReviewStep({ selection, onImport }: ReviewStepProps): ReactNode {
   const { t } = useTranslation();
+  const { hasContentAbove, hasContentBelow, scrollProps } = useScrollEdges();
   useAnnouncement(t("addressBook.review.title"));
   return (
     <Animated.View entering={FadeIn.duration(DURATION_MS.medium)} style={styles.step}>
+      <ScrollDivider isVisible={hasContentAbove} />
       <FlatList
+        {...scrollProps}
         tabIndex={0}
         data={selection}
         contentContainerStyle={styles.list}
@@ -93,7 +98,7 @@ export function ReviewStep({ selection, onImport }: ReviewStepProps): ReactNode 
           </CardSegment>
         )}
       />
-      <ScreenFooter>
+      <ScreenFooter hasDivider={hasContentBelow}>
         <Button
           label={t("addressBook.review.import", { count: selection.length })}
           onPress={onImport}

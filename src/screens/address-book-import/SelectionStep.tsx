@@ -6,9 +6,11 @@ import { Button } from "@/components/ui/Button";
 import { CardSegment } from "@/components/ui/Card";
 import { LinkButton } from "@/components/ui/LinkButton";
 import { ScreenFooter } from "@/components/ui/ScreenFooter";
+import { ScrollDivider } from "@/components/ui/ScrollDivider";
 import { SearchBox } from "@/components/ui/SearchBox";
 import { SectionHeader } from "@/components/ui/SectionHeader";
 import { StatusView } from "@/components/ui/StatusView";
+import { useScrollEdges } from "@/hooks/use-scroll-edges";
 import {
   type CandidateGroup,
   getCandidateGroup,
@@ -57,6 +59,7 @@ export function SelectionStep({
   const { t } = useTranslation();
   const [query, setQuery] = useState("");
   const sections = useSections(candidates, query);
+  const { hasContentAbove, hasContentBelow, scrollProps } = useScrollEdges();
   const selectedCandidates = new Set(selection);
 
   function renderSectionHeader({ key, data }: CandidateSection): ReactElement {
@@ -97,7 +100,9 @@ export function SelectionStep({
       <View style={styles.search}>
         <SearchBox label={t("addressBook.selection.search")} query={query} onChange={setQuery} />
       </View>
+      <ScrollDivider isVisible={hasContentAbove} />
       <SectionList
+        {...scrollProps}
         tabIndex={0}
         sections={sections}
         stickySectionHeadersEnabled={false}
@@ -124,7 +129,7 @@ export function SelectionStep({
           </CardSegment>
         )}
       />
-      <ScreenFooter>
+      <ScreenFooter hasDivider={hasContentBelow}>
         <Button
           label={t("addressBook.selection.continue", { count: selection.length })}
           disabled={selection.length === 0}
