@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { ContactAddressSheet } from "@/components/ContactAddressSheet";
 import { Card } from "@/components/ui/Card";
 import { ListRow } from "@/components/ui/ListRow";
 import { useSheet } from "@/hooks/use-sheet";
 import { getAddressLines } from "@/logic/addresses";
 import type { Contact } from "@/logic/records";
-import { ContactAddressSheet } from "./ContactAddressSheet";
 
 export function AddressCard({ contact }: { contact: Contact }): ReactNode {
   const { t } = useTranslation();

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { ContactAddressSheet } from "@/components/ContactAddressSheet";
 import { Banner } from "@/components/ui/Banner";
 import { BottomSheet } from "@/components/ui/BottomSheet";
 import { Button } from "@/components/ui/Button";
@@ -10,7 +11,6 @@ import { useSheet } from "@/hooks/use-sheet";
 import type { Recipient } from "@/logic/gifts";
 import { getShortName } from "@/logic/names";
 import type { Product } from "@/logic/records";
-import { ContactAddressSheet } from "./ContactAddressSheet";
 
 interface SendButtonProps {
   product: Product;

@@ -1,11 +1,9 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { AddressSheet } from "@/components/AddressSheet";
-import type { SheetVisibility } from "@/components/ui/BottomSheet";
-import { useRecords } from "@/hooks/use-records";
 import { useSaveEdits } from "@/hooks/use-save-edits";
-import { buildSaveContactEdits } from "@/logic/edits";
 import type { Address, Contact } from "@/logic/records";
+import { AddressSheet } from "./AddressSheet";
+import type { SheetVisibility } from "./ui/BottomSheet";
 
 interface ContactAddressSheetProps extends SheetVisibility {
   contact: Contact;
@@ -19,14 +17,13 @@ export function ContactAddressSheet({
   ...visibility
 }: ContactAddressSheetProps): ReactNode {
   const { t } = useTranslation();
-  const records = useRecords();
   const saveEdits = useSaveEdits();
 
   function saveAddress(address: Address | null): void {
     const updatedContact = { ...contact, address };
     const isRemoved = address === null && contact.address !== null;
     const undoMessage = isRemoved ? t("contactDetail.details.addressRemoved") : undefined;
-    if (saveEdits(buildSaveContactEdits(updatedContact, records), { undoMessage })) {
+    if (saveEdits([{ type: "contact", record: updatedContact }], { undoMessage })) {
       onSaved?.(updatedContact);
     }
   }
