@@ -6,7 +6,8 @@ export type ErrorCode = components["schemas"]["ErrorCode"];
 type ApiFailure =
   /** The phone has no network connection, so no request was sent. */
   | { kind: "offline" }
-  /** A network error, a timeout, or a response that is not the API's (proxy, captive portal). */
+  | { kind: "timeout" }
+  /** A network error, or a response that is not the API's (proxy, captive portal). */
   | { kind: "unreachable" }
   | { kind: "server"; status: number; body: ErrorBody };
 
@@ -23,7 +24,7 @@ export class ApiError extends Error {
   }
 }
 
-/** Returns true when the phone is offline or the server is unreachable. */
+/** Returns true when the phone is offline, or the server is unreachable or timed out. */
 export function isConnectionError(error: unknown): boolean {
   return error instanceof ApiError && error.failure.kind !== "server";
 }

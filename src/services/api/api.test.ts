@@ -52,16 +52,20 @@ describe("createApi", () => {
     });
   });
 
-  it("rejects as unreachable after 15 seconds without a response", async () => {
+  it.each([
+    ["suggestProducts", 8000],
+    ["getProduct", 8000],
+    ["deleteAccount", 15_000],
+  ])("rejects %s as a timeout after %i ms", async (operation, timeoutMs) => {
     vi.useFakeTimers();
     const { api } = createTestApi(
       ({ signal }) => new Promise((_, reject) => signal.addEventListener("abort", reject)),
     );
 
-    const request = api.getProduct("Gipfelwerk:1");
-    vi.advanceTimersByTime(15_000);
+    const request = api[operation]();
+    vi.advanceTimersByTime(timeoutMs);
 
-    await expect(request).rejects.toMatchObject({ failure: { kind: "unreachable" } });
+    await expect(request).rejects.toMatchObject({ failure: { kind: "timeout" } });
   });
 });
 

@@ -9,6 +9,8 @@ type PullQuery = NonNullable<operations["pullChanges"]["parameters"]["query"]>;
 
 /** For requests and responses that can reach megabytes. */
 const BULK_TIMEOUT_MS = 60_000;
+/** The gift screens show only a skeleton until the response arrives. */
+const PRODUCT_TIMEOUT_MS = 8000;
 
 /** One function per JSON route, named by its `operationId`. Each rejects with an `ApiError`. */
 export interface Api {
@@ -65,11 +67,15 @@ export function createApi(
     renewCoverage: (body, signal) =>
       requestNoContent((init) => client.PUT("/reminders/coverage", { ...init, body }), { signal }),
     suggestProducts: (query, signal) =>
-      requestJson((init) => client.GET("/products", { ...init, params: { query } }), { signal }),
+      requestJson((init) => client.GET("/products", { ...init, params: { query } }), {
+        signal,
+        timeoutMs: PRODUCT_TIMEOUT_MS,
+      }),
     getProduct: (productId, signal) => {
       const params = { path: { product_id: productId } };
       return requestJson((init) => client.GET("/products/{product_id}", { ...init, params }), {
         signal,
+        timeoutMs: PRODUCT_TIMEOUT_MS,
       });
     },
     sendFeedback: (body) => requestNoContent((init) => client.POST("/feedback", { ...init, body })),

@@ -90,7 +90,8 @@ async function callWithTimeout<TData>(
       headers: token === null ? {} : { Authorization: `Bearer ${token}` },
     });
   } catch (cause) {
-    throw new ApiError({ kind: "unreachable" }, { cause });
+    const hasTimedOut = controller.signal.aborted && !signal?.aborted;
+    throw new ApiError({ kind: hasTimedOut ? "timeout" : "unreachable" }, { cause });
   } finally {
     clearTimeout(timer);
     signal?.removeEventListener("abort", abortRequest);
