@@ -1,10 +1,10 @@
 import { z } from "zod";
 import { getAddressLines } from "./addresses";
 import { MS_PER_DAY } from "./dates";
+import { getGiftOccasion } from "./gift-occurrences";
 import {
   createEmptyGift,
   findProductGift,
-  getGiftOccasion,
   getProductFields,
   type ProductSummary,
   type Recipient,

@@ -1,4 +1,4 @@
-import { buildContact, buildOccasion, buildRecords, buildSettings } from "@dev/builders";
+import { buildContact, buildGift, buildOccasion, buildRecords, buildSettings } from "@dev/builders";
 import { describe, expect, it } from "vitest";
 import { getCallCycle } from "./calls";
 import {
@@ -101,13 +101,24 @@ describe("buildSaveOccasionEdits", () => {
     const edits = buildSaveOccasionEdits(
       annaWithoutBirthday,
       { ...stored, kind: "birthday" },
-      { occasions: [stored] },
+      { occasions: [stored], gifts: [] },
     );
     expect(edits).toMatchObject([
       { type: "contact", record: { birth_year: 2016 } },
       { type: "occasion", record: { id: "anna" } },
       { type: "tombstone", record: { id: stored.id } },
     ]);
+  });
+
+  it("moves the gifts of an occasion that becomes the birthday", () => {
+    const stored = buildOccasion({ contact_id: "anna" });
+    const gift = buildGift({ contact_id: "anna", occasion_id: stored.id });
+    const edits = buildSaveOccasionEdits(
+      annaWithoutBirthday,
+      { ...stored, kind: "birthday" },
+      { occasions: [stored], gifts: [gift] },
+    );
+    expect(edits).toContainEqual({ type: "gift", record: { ...gift, occasion_id: "anna" } });
   });
 
   it("does not overwrite the birth date with a second birthday", () => {

@@ -72,12 +72,12 @@ function buildSaveBirthdayEdits(contact: Contact, occasion: Draft<Occasion>): Ed
 
 /**
  * Saving the birthday updates `contact`. When the contact has none, an occasion of that kind
- * becomes its birthday and moves to the contact's id.
+ * becomes its birthday and moves to the contact's id, with its gifts.
  */
 export function buildSaveOccasionEdits(
   contact: Contact,
   occasion: Draft<Occasion>,
-  { occasions }: Pick<Records, "occasions">,
+  { occasions, gifts }: Pick<Records, "occasions" | "gifts">,
 ): Edit[] {
   if (isBirthdayOccasion(occasion)) return buildSaveBirthdayEdits(contact, occasion);
   const becomesBirthday = occasion.kind === "birthday" && contact.birth_day === null;
@@ -85,7 +85,11 @@ export function buildSaveOccasionEdits(
 
   const edits = buildSaveBirthdayEdits(contact, occasion);
   const isStored = occasions.some(({ id }) => id === occasion.id);
-  return isStored ? [...edits, buildTombstoneEdit("occasion", occasion.id)] : edits;
+  if (!isStored) return edits;
+  const giftEdits = gifts
+    .filter((gift) => gift.occasion_id === occasion.id)
+    .map((gift): Edit => ({ type: "gift", record: { ...gift, occasion_id: contact.id } }));
+  return [...edits, ...giftEdits, buildTombstoneEdit("occasion", occasion.id)];
 }
 
 /** Deleting the birthday also clears the birth fields of `contact`. */

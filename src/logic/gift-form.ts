@@ -1,5 +1,5 @@
 import { z } from "zod";
-import type { GiftOccasion } from "./gifts";
+import type { GiftOccasion } from "./gift-occurrences";
 import { giftPriceSchema } from "./number-schemas";
 import { type Draft, GIFT_STATUSES, type Gift } from "./records";
 import { giftTitleSchema } from "./text-schemas";

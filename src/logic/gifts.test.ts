@@ -30,6 +30,21 @@ describe("getRecipient", () => {
     expect(getRecipient(anna, records, TODAY, occasionId).age).toBe(expected);
   });
 
+  it.each([
+    ["2026-05-15", "2026-05-12"],
+    ["2026-05-16", "2027-05-12"],
+  ])("allows three days for a belated gift: on %s it selects %s", (today, expected) => {
+    expect(getRecipient(anna, buildRecords(), today).occurrence.date).toBe(expected);
+  });
+
+  it("prefers tomorrow's occasion to one that passed three days ago", () => {
+    const occasions = [buildOccasion({ contact_id, date: "2016-05-16" })];
+
+    const { occurrence } = getRecipient(anna, buildRecords({ occasions }), "2026-05-15");
+
+    expect(occurrence.date).toBe("2026-05-16");
+  });
+
   it("has no age without a birth year", () => {
     expect(getRecipient({ ...anna, birth_year: null }, records, TODAY).age).toBeNull();
   });

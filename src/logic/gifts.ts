@@ -1,6 +1,7 @@
 import { getAgeOnDate } from "./birthdays";
 import { compareStrings } from "./collections";
-import { addDays } from "./dates";
+import { addDays, getDaysBetween } from "./dates";
+import { getGiftOccasion } from "./gift-occurrences";
 import { listContactOccurrences, type Occurrence } from "./occasions";
 import {
   type Contact,
@@ -12,10 +13,10 @@ import {
   type Product,
   type Records,
 } from "./records";
+import { BELATED_DAYS } from "./reminders";
 
 const PAST_OCCURRENCE_DAYS = 365;
 
-export type GiftOccasion = Pick<Gift, "occasion_id" | "occurrence_date">;
 export type ProductSummary = Pick<Product, "id" | "title" | "partner" | "price_cents">;
 export type PurchaseStatus = Exclude<GiftStatus, "idea">;
 
@@ -44,18 +45,23 @@ export function listContactGifts(gifts: readonly Gift[], contactId: string): Gif
     );
 }
 
-/** Uses the next occurrence of `occasionId`, else the contact's next occurrence of any occasion. */
+/**
+ * Selects the occurrence of `occasionId`, else the one nearest to `today`. One that has just passed
+ * still counts, so that a belated gift does not cancel next year's gift alert.
+ */
 export function getRecipient(
   contact: Contact,
   records: Pick<Records, "settings" | "occasions" | "gifts">,
   today: string,
   occasionId?: string,
 ): Recipient {
-  const upcoming = listContactOccurrences(contact, records, today).filter(
-    ({ date }) => date >= today,
-  );
+  const firstDate = addDays(today, -BELATED_DAYS);
+  const getDistance = ({ date }: Occurrence): number => Math.abs(getDaysBetween(today, date));
+  const candidates = listContactOccurrences(contact, records, firstDate)
+    .filter(({ date }) => date >= firstDate)
+    .sort((first, second) => getDistance(first) - getDistance(second));
   const occurrence =
-    upcoming.find(({ occasion }) => occasion.id === occasionId) ?? upcoming[0] ?? null;
+    candidates.find(({ occasion }) => occasion.id === occasionId) ?? candidates[0] ?? null;
   return {
     contact,
     occurrence,
@@ -78,13 +84,6 @@ export function listGiftOccurrences(
       .filter(({ date }) => date < today)
       .sort((first, second) => compareStrings(second.date, first.date)),
   ];
-}
-
-export function getGiftOccasion(occurrence: Occurrence | null): GiftOccasion {
-  return {
-    occasion_id: occurrence?.occasion.id ?? null,
-    occurrence_date: occurrence?.date ?? null,
-  };
 }
 
 export function findProductGift(

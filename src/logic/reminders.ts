@@ -1,13 +1,14 @@
 import { type CallReminder, getCallReminder } from "./calls";
 import { compareStrings, indexById } from "./collections";
 import { addDays } from "./dates";
+import { createOccurrenceMatcher, type GiftOccasion, isGiftArranged } from "./gift-occurrences";
 import { MAX_LEAD_DAYS } from "./limits";
 import { findNextOccurrence, type Occurrence, resolveOccasions } from "./occasions";
 import { applySnooze, getReminderId, type OverridesById } from "./overrides";
-import type { Contact, Gift, Records, ReminderType } from "./records";
+import type { Contact, Records, ReminderOverride, ReminderType } from "./records";
 
 export const REMINDER_HORIZON_DAYS = 400;
-const BELATED_DAYS = 3;
+export const BELATED_DAYS = 3;
 const DAYS_PER_COMMON_YEAR = 365;
 const TYPE_ORDER: Record<ReminderType, number> = { occasion: 0, gift_search: 1, call: 2 };
 
@@ -66,14 +67,13 @@ function getGiftAlert(occurrence: Occurrence, overridesById: OverridesById): Occ
   return { type: "gift_search", id, contact, date, status, occurrence };
 }
 
-function getCancelledGiftAlertIds(gifts: readonly Gift[]): Set<string> {
-  const ids = new Set<string>();
-  for (const gift of gifts) {
-    if (gift.status !== "idea" && gift.occasion_id !== null && gift.occurrence_date !== null) {
-      ids.add(getReminderId("gift_search", gift.occasion_id, gift.occurrence_date));
-    }
-  }
-  return ids;
+function listDoneGiftAlerts(overrides: readonly ReminderOverride[]): GiftOccasion[] {
+  return overrides
+    .filter(({ id, status }) => status === "done" && id.startsWith("gift_search:"))
+    .map(({ id }) => {
+      const [, occasionId = null, occurrenceDate = null] = id.split(":");
+      return { occasion_id: occasionId, occurrence_date: occurrenceDate };
+    });
 }
 
 /** By date, then occasions before gift alerts before calls. Independent of the order of the records. */
@@ -97,7 +97,8 @@ export function computeReminders(
 ): Reminder[] {
   const lastDate = addDays(today, horizonDays);
   const overridesById = indexById(records.reminderOverrides);
-  const cancelledIds = getCancelledGiftAlertIds(records.gifts);
+  const hasGift = createOccurrenceMatcher(records.gifts.filter(isGiftArranged));
+  const isGiftAlertDone = createOccurrenceMatcher(listDoneGiftAlerts(records.reminderOverrides));
   // An occasion beyond the horizon can have its gift alert within it.
   const occurrences = listOccurrences(
     records,
@@ -111,9 +112,9 @@ export function computeReminders(
     const occasionReminder = getOccasionReminder(occurrence, overridesById);
     reminders.push(occasionReminder);
     const isUpcoming = occurrence.date >= today && occasionReminder.status !== "done";
-    if (!isUpcoming || occurrence.occasion.lead_days === 0) continue;
+    if (!isUpcoming || occurrence.occasion.lead_days === 0 || hasGift(occurrence)) continue;
     const giftAlert = getGiftAlert(occurrence, overridesById);
-    if (!cancelledIds.has(giftAlert.id)) reminders.push(giftAlert);
+    reminders.push(isGiftAlertDone(occurrence) ? { ...giftAlert, status: "done" } : giftAlert);
   }
   for (const contact of records.contacts) {
     const call = getCallReminder(contact, overridesById, records.settings.timezone);

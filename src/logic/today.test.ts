@@ -1,8 +1,8 @@
-import { buildContact, buildGift, buildRecords, buildSettings } from "@dev/builders";
+import { buildContact, buildRecords, buildSettings } from "@dev/builders";
 import { describe, expect, it } from "vitest";
 import { getBirthFields } from "./birthdays";
 import { addDays, getLocalDate } from "./dates";
-import { computeTodayModel, countDueReminders, findArrangedGift, listSectionRows } from "./today";
+import { computeTodayModel, countDueReminders, listSectionRows } from "./today";
 
 const TODAY = "2026-04-20";
 const SECTIONS = ["belated", "dueNow", "nextSevenDays", "later"];
@@ -107,25 +107,5 @@ describe("listSectionRows", () => {
       TODAY,
     );
     expect(listSectionRows(model, "nextSevenDays")).toHaveLength(1);
-  });
-});
-
-describe("findArrangedGift", () => {
-  const occurrence = { occasion: { id: "birthday" }, date: TODAY };
-
-  it.each([
-    [{ status: "ordered" }, true],
-    [{ status: "given" }, true],
-    [{ status: "idea" }, false],
-    [{ occurrence_date: "2025-04-20" }, false],
-    [{ occasion_id: "anniversary" }, false],
-  ])("with %j finds the gift: %s", (fields, expected) => {
-    const gift = buildGift({
-      contact_id: "anna",
-      occasion_id: "birthday",
-      occurrence_date: TODAY,
-      ...fields,
-    });
-    expect(findArrangedGift([gift], occurrence) === gift).toBe(expected);
   });
 });

@@ -1,7 +1,6 @@
 import { groupBy } from "./collections";
 import { addDays } from "./dates";
 import { listUpcomingOccurrences, type Occurrence } from "./occasions";
-import type { Gift } from "./records";
 import {
   compareReminders,
   computeReminders,
@@ -82,15 +81,4 @@ export function listSectionRows(model: TodayModel, section: TodaySection): Remin
 /** The number on the drawer's Today entry. */
 export function countDueReminders(records: ReminderRecords, today: string): number {
   return computeTodayModel(records, today).dueNow.length;
-}
-
-/** A gift that is ordered or given for this occurrence of the occasion. */
-export function findArrangedGift(
-  gifts: readonly Gift[],
-  { occasion, date }: Occurrence,
-): Gift | undefined {
-  return gifts.find(
-    (gift) =>
-      gift.status !== "idea" && gift.occasion_id === occasion.id && gift.occurrence_date === date,
-  );
 }

@@ -38,6 +38,14 @@ it("keeps the date of a gift whose occasion was deleted", async () => {
   expect(screen.getByRole("button", { name: "Occasion: 8 August 2019" })).toBeVisible();
 });
 
+it("shows the corrected date of a gift's occasion", async () => {
+  await renderHistory([{ ...ORDER, occurrence_date: "2026-05-09" }]);
+
+  await pressButton(/^Daypack/);
+
+  expect(screen.getByRole("button", { name: "Occasion: Birthday · 12 May 2026" })).toBeVisible();
+});
+
 it("adds a gift bought elsewhere for the next occasion", async () => {
   const { getStored } = await renderHistory([]);
   await pressButton("Add gift");

@@ -8,7 +8,8 @@ import { useFormats } from "@/hooks/use-formats";
 import { useRecords } from "@/hooks/use-records";
 import { useSheet } from "@/hooks/use-sheet";
 import { useToday } from "@/hooks/use-today";
-import { type GiftOccasion, getGiftOccasion, listGiftOccurrences } from "@/logic/gifts";
+import { type GiftOccasion, getGiftOccasion, resolveGiftOccasion } from "@/logic/gift-occurrences";
+import { listGiftOccurrences } from "@/logic/gifts";
 import type { Contact } from "@/logic/records";
 import { getOccasionTitle } from "@/logic/reminder-texts";
 
@@ -35,7 +36,11 @@ export function GiftOccasionField({
   const occurrences = listGiftOccurrences(contact, useRecords(), useToday());
   // The initial value stays selectable even if it is years old or its occasion was deleted.
   const [initialValue] = useState(value);
-  const options = [...occurrences.map(getGiftOccasion), initialValue, getGiftOccasion(null)];
+  const options = [
+    ...occurrences.map(getGiftOccasion),
+    resolveGiftOccasion(initialValue, occurrences),
+    getGiftOccasion(null),
+  ];
   const optionsByKey = new Map(options.map((option) => [getOptionKey(option), option]));
 
   function getChoice(option: GiftOccasion): Choice<string> {
@@ -48,7 +53,7 @@ export function GiftOccasionField({
   }
 
   const label = t("giftHistory.fields.occasion");
-  const selectedChoice = getChoice(value);
+  const selectedChoice = getChoice(resolveGiftOccasion(value, occurrences));
   return (
     <Field label={label} hint={hint}>
       <SelectBox
