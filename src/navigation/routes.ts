@@ -1,6 +1,6 @@
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
-import type { RecipientIds } from "@/hooks/use-recipient";
+import type { RecipientIds } from "@/components/gifts/use-recipient";
 import type { GiftSearch } from "@/logic/gift-search";
 import type { Product } from "@/logic/records";
 

@@ -6,7 +6,6 @@ import { BottomSheet } from "@/components/ui/BottomSheet";
 import { Button } from "@/components/ui/Button";
 import { LinkButton } from "@/components/ui/LinkButton";
 import { ListRow } from "@/components/ui/ListRow";
-import { usePendingCheckout } from "@/hooks/use-checkout";
 import { useForegroundListener } from "@/hooks/use-foreground-listener";
 import { useFormats } from "@/hooks/use-formats";
 import { useContact } from "@/hooks/use-records";
@@ -20,6 +19,7 @@ import { getShortName } from "@/logic/names";
 import { SPACE } from "@/theme/metrics";
 import { GiftOccasionField } from "./GiftOccasionField";
 import { ProductImage } from "./ProductImage";
+import { usePendingCheckout } from "./use-pending-checkout";
 
 /** Asks "Did you order?" when the user returns from a partner's checkout. */
 export function OrderPrompt(): ReactNode {

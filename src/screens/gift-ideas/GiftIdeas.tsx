@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { RecipientSheet } from "@/components/gifts/RecipientSheet";
+import { type RecipientIds, useRecipient } from "@/components/gifts/use-recipient";
 import { Screen } from "@/components/ui/Screen";
-import { type RecipientIds, useRecipient } from "@/hooks/use-recipient";
 import { useSheet } from "@/hooks/use-sheet";
 import { GiftSearchView } from "./GiftSearchView";
 import { RecipientCard } from "./RecipientCard";

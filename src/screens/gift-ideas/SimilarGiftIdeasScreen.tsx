@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ProductImage } from "@/components/gifts/ProductImage";
+import { useRecipient } from "@/components/gifts/use-recipient";
 import { Card } from "@/components/ui/Card";
 import { ListRow } from "@/components/ui/ListRow";
 import { Screen } from "@/components/ui/Screen";
-import { useRecipient } from "@/hooks/use-recipient";
 import { getSimilarSearch } from "@/logic/gift-search";
 import { getShortName } from "@/logic/names";
 import type { StackScreenProps } from "@/navigation/routes";

@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { useBudget } from "@/hooks/use-budget";
+import { useBudget } from "@/components/gifts/use-budget";
 import { useServices } from "@/hooks/use-services";
 import { type GiftFilters, type GiftSearch, getPrefilledFilters } from "@/logic/gift-search";
 import type { Recipient } from "@/logic/gifts";

@@ -4,13 +4,13 @@ import { ContactAddressSheet } from "@/components/ContactAddressSheet";
 import { Banner } from "@/components/ui/Banner";
 import { BottomSheet } from "@/components/ui/BottomSheet";
 import { Button } from "@/components/ui/Button";
-import { useCheckout } from "@/hooks/use-checkout";
 import { useIsNarrowLayout } from "@/hooks/use-is-narrow-layout";
 import { useIsOnline } from "@/hooks/use-is-online";
 import { useSheet } from "@/hooks/use-sheet";
 import type { Recipient } from "@/logic/gifts";
 import { getShortName } from "@/logic/names";
 import type { Product } from "@/logic/records";
+import { useCheckout } from "./use-checkout";
 
 interface SendButtonProps {
   product: Product;

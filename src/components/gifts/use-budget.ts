@@ -1,7 +1,7 @@
 import { z } from "zod";
+import { useLocalValue } from "@/hooks/use-local-value";
 import { type Budget, UNLIMITED_BUDGET } from "@/logic/gift-search";
 import type { LocalValue } from "@/stores/local-values";
-import { useLocalValue } from "./use-local-value";
 
 const NO_CONTACT_ID = "none";
 

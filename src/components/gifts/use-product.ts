@@ -1,6 +1,6 @@
 import { type QueryKey, type UseQueryResult, useQuery } from "@tanstack/react-query";
+import { useStores } from "@/hooks/use-stores";
 import type { Product } from "@/logic/records";
-import { useStores } from "./use-stores";
 
 export function getProductQueryKey(productId: string): QueryKey {
   return ["product", productId];

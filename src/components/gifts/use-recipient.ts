@@ -1,7 +1,7 @@
 import { useMemo } from "react";
+import { useContact, useRecords } from "@/hooks/use-records";
+import { useToday } from "@/hooks/use-today";
 import { getRecipient, type Recipient } from "@/logic/gifts";
-import { useContact, useRecords } from "./use-records";
-import { useToday } from "./use-today";
 
 export interface RecipientIds {
   contactId?: string;
