@@ -5,7 +5,6 @@ const UNTRANSPILED_PACKAGES = [
   "@sentry/react-native",
   "@?expo",
   "standard-navigation",
-  "temporal-",
 ];
 
 function createProject(platform) {

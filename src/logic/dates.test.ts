@@ -12,7 +12,16 @@ import {
   parseDate,
 } from "./dates";
 
-afterEach(() => vi.unstubAllEnvs());
+afterEach(() => {
+  vi.unstubAllEnvs();
+  vi.restoreAllMocks();
+});
+
+/** Returns the local times at 30-minute intervals, from two days before to two days after. */
+function listTimesAroundNextTransition(zonedDateTime) {
+  const start = zonedDateTime.getTimeZoneTransition("next").toPlainDateTime().subtract({ days: 2 });
+  return Array.from({ length: 4 * 48 }, (_, index) => start.add({ minutes: index * 30 }));
+}
 
 describe("date arithmetic", () => {
   it("formats a parsed date back to itself", () => {
@@ -68,6 +77,39 @@ describe("getReminderInstant", () => {
     ["a skipped time", "2027-03-28", "02:30", "Europe/Berlin", "2027-03-28T01:30Z"],
   ])("resolves %s", (_, date, time, timeZone, expected) => {
     expect(getReminderInstant(date, time, timeZone)).toBe(Date.parse(expected));
+  });
+
+  it.each([
+    "Europe/Berlin",
+    "America/Los_Angeles",
+    "America/Santiago",
+    "America/St_Johns",
+    "Australia/Lord_Howe",
+    "Pacific/Chatham",
+  ])("agrees with Temporal around both clock changes in %s", (timeZone) => {
+    const dateTimes = ["2026-01-01", "2026-07-01"].flatMap((date) =>
+      listTimesAroundNextTransition(Temporal.PlainDate.from(date).toZonedDateTime(timeZone)),
+    );
+
+    const actual = dateTimes.map((dateTime) => {
+      const [date, time] = dateTime.toString({ smallestUnit: "minute" }).split("T");
+      return getReminderInstant(date, time, timeZone);
+    });
+
+    const expected = dateTimes.map(
+      (dateTime) => dateTime.toZonedDateTime(timeZone).epochMilliseconds,
+    );
+    expect(actual).toEqual(expected);
+  });
+
+  it("does not rely on formatToParts, which can mislabel the parts on iOS", () => {
+    vi.spyOn(Intl.DateTimeFormat.prototype, "formatToParts").mockReturnValue([
+      { type: "literal", value: " 2027-01-15, 09:00:00" },
+    ]);
+
+    const actual = getReminderInstant("2027-01-15", "09:00", "Europe/Vienna");
+
+    expect(actual).toBe(Date.parse("2027-01-15T08:00Z"));
   });
 
   it("uses the system zone when the runtime rejects the zone name", () => {

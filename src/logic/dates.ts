@@ -1,5 +1,5 @@
-import { Temporal } from "temporal-polyfill";
 import { memoize } from "./collections";
+import { convertToEpochMs, convertToLocalMs } from "./time-zones";
 
 // Calendar dates are YYYY-MM-DD strings: they have no time zone and compare with < and >.
 
@@ -79,49 +79,15 @@ export function getNextOccurrence({ month, day }: MonthDay, today: string): stri
   return getNextRecurrence(formatDate({ year: getYear(today), month, day }), today);
 }
 
-/**
- * Returns null when the runtime rejects `timeZone`, as Hermes does for some IANA aliases. Callers
- * then use the system zone, which the account's zone follows.
- */
-const getDateFormat = memoize((timeZone: string): Intl.DateTimeFormat | null => {
-  try {
-    return new Intl.DateTimeFormat("en-US", {
-      timeZone,
-      year: "numeric",
-      month: "2-digit",
-      day: "2-digit",
-    });
-  } catch {
-    return null;
-  }
-});
-
-/** The calendar date of `epochMs` in `timeZone`. Avoids Temporal because it runs per contact. */
+/** The calendar date of `epochMs` in `timeZone`. */
 export function getLocalDate(epochMs: number, timeZone: string): string {
-  const format = getDateFormat(timeZone);
-  if (format === null) {
-    const date = new Date(epochMs);
-    return formatDate({
-      year: date.getFullYear(),
-      month: date.getMonth() + 1,
-      day: date.getDate(),
-    });
-  }
-  const [month, day, year] = format.format(epochMs).split("/");
-  return `${year}-${month}-${day}`;
+  return formatDayNumber(Math.floor(convertToLocalMs(epochMs, timeZone) / MS_PER_DAY));
 }
-
-// Temporal is slow without a JIT, and every plan resolves the same 400 instants.
-const parseZonedDateTime = memoize(
-  (text: string): number => Temporal.ZonedDateTime.from(text).epochMilliseconds,
-);
 
 /**
  * Epoch milliseconds of `time` ("HH:MM") on `date` in `timeZone`. A skipped local time moves
  * forward and a repeated one takes the first.
  */
 export function getReminderInstant(date: string, time: string, timeZone: string): number {
-  const localDateTime = `${date}T${time}`;
-  if (getDateFormat(timeZone) === null) return Date.parse(localDateTime);
-  return parseZonedDateTime(`${localDateTime}[${timeZone}]`);
+  return convertToEpochMs(Date.parse(`${date}T${time}Z`), timeZone);
 }
