@@ -357,10 +357,11 @@ components:
         ]
     Category:
       type: string
+      description: "`other` holds the products that no classification rule matches."
       enum:
         [
           books, music_movies, toys_games, electronics, home_garden, kitchen, food_drink, beauty,
-          fashion_jewelry, sports_outdoors, crafts_stationery, experiences,
+          fashion_jewelry, sports_outdoors, crafts_stationery, experiences, other,
         ]
 
     CodeRequest:

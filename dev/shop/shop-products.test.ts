@@ -10,7 +10,9 @@ it("gives each product its own checkout page", () => {
 });
 
 it("has products of every category", () => {
-  expect(new Set(products.map((product) => product.category))).toEqual(new Set(CATEGORIES));
+  const expected = new Set(CATEGORIES.filter((category) => category !== "other"));
+
+  expect(new Set(products.map((product) => product.category))).toEqual(expected);
 });
 
 it("has products for every interest", () => {

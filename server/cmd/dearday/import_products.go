@@ -101,4 +101,7 @@ func printRowCounts(report catalog.Report, status *log.Logger) {
 	for _, skipped := range report.Skipped {
 		status.Printf("skipped, %s: %d (first on line %d, %s)", skipped.Reason, skipped.Count, skipped.FirstLine, skipped.FirstDetail)
 	}
+	if report.UnclassifiedCount > 0 {
+		status.Printf(`in category "other": %d (no rule matched; --default-category chooses another)`, report.UnclassifiedCount)
+	}
 }

@@ -55,13 +55,13 @@ deactivated: 0
 `, stderr)
 }
 
-func TestImportOfAnUnclassifiedFeedFailsAndNamesTheOption(t *testing.T) {
+func TestImportCountsUnclassifiedProducts(t *testing.T) {
 	path := writeFeedFile(t, "7;Nordlicht;https://shop.example/7;5")
 
 	_, stderr, err := captureImport(t, "--partner", "Laden", "--dry-run", path)
 
-	require.Error(t, err)
-	assert.Contains(t, stderr, "pass --default-category")
+	require.NoError(t, err)
+	assert.Contains(t, stderr, `in category "other": 1 `)
 }
 
 func TestImportNamesAnInvalidArgument(t *testing.T) {

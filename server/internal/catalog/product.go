@@ -3,7 +3,6 @@ package catalog
 
 import (
 	"errors"
-	"fmt"
 	"strconv"
 	"strings"
 	"unicode/utf8"
@@ -78,10 +77,6 @@ func convertRow(row feed.Row, options Options, classifier *classify.Classifier) 
 	result := classifier.ClassifyProduct(input)
 	if result.IsExcluded {
 		return Product{}, newSkip(SkipExcluded, "title", product.Title)
-	}
-	if result.Category == "" {
-		detail := fmt.Sprintf("title %.80q: pass --default-category to import such rows", product.Title)
-		return Product{}, &skip{reason: SkipNoCategory, detail: detail}
 	}
 	product.Category, product.Interests = result.Category, result.Interests
 	product.MinAge, product.MaxAge = result.Ages.Min, result.Ages.Max

@@ -96,6 +96,7 @@ func (r *Reader) ForEachProduct(visit func(Product) error) error {
 			r.report.addSkippedRow(row.Line, skipped)
 			continue
 		}
+		r.report.addProduct(product)
 		if err := visit(product); err != nil {
 			return err
 		}
@@ -128,7 +129,6 @@ func (r *Reader) registerProduct(productID, groupID string) *skip {
 		// groupID is a substring of its row, which the map would otherwise keep in memory.
 		r.groupIDs[strings.Clone(groupID)] = true
 	}
-	r.report.ProductCount++
 	return nil
 }
 

@@ -89,7 +89,6 @@ func TestRowsAreSkippedWithAReason(t *testing.T) {
 		SkipAmbiguousPrice:  "2,Vase,https://shop.example,1.299,,,",
 		SkipInvalidPrice:    "2,Vase,https://shop.example,,,,",
 		SkipExcluded:        "2,Zigarren,https://shop.example,5,,,",
-		SkipNoCategory:      "2,Modell 7,https://shop.example,5,,,",
 		SkipDuplicateID:     "1,Vase,https://shop.example,5,,,",
 		SkipVariant:         "2,Vase,https://shop.example,5,,,G",
 	} {
@@ -101,6 +100,13 @@ func TestRowsAreSkippedWithAReason(t *testing.T) {
 			assert.Equal(t, expected, report.Skipped[0].Reason)
 		})
 	}
+}
+
+func TestUnclassifiedProductIsImportedInTheCategoryOther(t *testing.T) {
+	products, _, err := readProducts(feedHeader + "1,Modell 7,https://shop.example,5,,,\n")
+
+	require.NoError(t, err)
+	assert.Equal(t, "other", products[0].Category)
 }
 
 func TestFirstVariantInStockRepresentsItsGroup(t *testing.T) {

@@ -3,6 +3,8 @@ package catalog
 import (
 	"fmt"
 	"slices"
+
+	"dearday/server/internal/catalog/classify"
 )
 
 // SkipReason says why a feed row became no product.
@@ -20,7 +22,6 @@ const (
 	SkipAmbiguousPrice  SkipReason = "ambiguous price"
 	SkipInvalidPrice    SkipReason = "invalid price"
 	SkipExcluded        SkipReason = "excluded product type"
-	SkipNoCategory      SkipReason = "no category"
 	SkipDuplicateID     SkipReason = "duplicate id"
 	SkipVariant         SkipReason = "variant of an imported product"
 )
@@ -29,6 +30,8 @@ const (
 type Report struct {
 	RowCount     int
 	ProductCount int
+	// UnclassifiedCount is the number of products in the category "other".
+	UnclassifiedCount int
 	// Skipped has one entry per reason, in order of first occurrence.
 	Skipped []SkippedRows
 }
@@ -48,6 +51,13 @@ type skip struct {
 
 func newSkip(reason SkipReason, fieldName, value string) *skip {
 	return &skip{reason: reason, detail: fmt.Sprintf("%s %.80q", fieldName, value)}
+}
+
+func (r *Report) addProduct(product Product) {
+	r.ProductCount++
+	if product.Category == classify.OtherCategory {
+		r.UnclassifiedCount++
+	}
 }
 
 func (r *Report) addSkippedRow(line int, skipped *skip) {

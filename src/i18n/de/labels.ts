@@ -76,5 +76,6 @@ export const labels: Translations["labels"] = {
     sports_outdoors: "Sport & Outdoor",
     crafts_stationery: "Kreatives",
     experiences: "Erlebnisgutscheine",
+    other: "Sonstiges",
   },
 };

@@ -74,5 +74,6 @@ export const labels = {
     sports_outdoors: "Sports & outdoors",
     crafts_stationery: "Crafts & stationery",
     experiences: "Experience vouchers",
+    other: "Other",
   },
 };

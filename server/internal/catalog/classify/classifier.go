@@ -6,6 +6,9 @@ import (
 	"slices"
 )
 
+// OtherCategory is the category of a product that no rule classifies.
+const OtherCategory = "other"
+
 // Input is what a feed says about one product, as plain text.
 type Input struct {
 	Title       string
@@ -19,7 +22,7 @@ type Input struct {
 	DefaultCategory string
 }
 
-// Result is a product's classification. Category is empty when no rule gives one.
+// Result is a product's classification.
 type Result struct {
 	IsExcluded bool
 	Category   string
@@ -93,8 +96,9 @@ func (c *Classifier) ClassifyProduct(input Input) Result {
 		result.Interests = append(result.Interests, interest.Slug)
 		result.Category = cmp.Or(result.Category, interest.Categories[0])
 	}
+	result.Category = cmp.Or(result.Category, OtherCategory)
 	result.Ages = c.findAgeBand(input, product)
-	if c.isAlcohol(product, result.Interests) {
+	if c.isAlcohol(product, result.Interests) || hasAlcoholContent(input, result.Category) {
 		result.Ages = alcoholAges
 	}
 	return result
@@ -131,11 +135,6 @@ func (c *Classifier) findInterests(product features, category string, impliedInt
 		}
 	}
 	return interests
-}
-
-func (c *Classifier) isAlcohol(product features, interests []string) bool {
-	return product.lineage.containsAny(c.rules.Alcohol.TaxonomyIDs) ||
-		slices.ContainsFunc(interests, func(slug string) bool { return slices.Contains(c.rules.Alcohol.Interests, slug) })
 }
 
 // matchKeywords leaves out the description, which mentions too many unrelated things.

@@ -32,7 +32,7 @@ func TestCategoryComesFromTheDeepestTaxonomyMatch(t *testing.T) {
 		"Home & Garden > Kitchen & Dining > Tableware": "kitchen",
 		"home & garden>kitchen & dining":               "kitchen",
 		"Heim & Garten > Küche & Esszimmer > Geschirr": "kitchen",
-		"Vehicles & Parts":                             "",
+		"Vehicles & Parts":                             "other",
 	} {
 		t.Run(value, func(t *testing.T) {
 			assert.Equal(t, expected, classifyProduct(t, Input{Title: "Modell 7", Taxonomy: value}).Category)

@@ -7,6 +7,8 @@ excluded:
   keywords: >
     *vibrator* *dildo* sexspielzeug* erotik* gleitgel kondom* zigarette zigaretten zigarre zigarren
     zigarillo* pfeifentabak shishatabak sextoy* sex_toy sex_toys condom condoms cigarettes cigars vape vapes
+    luftgewehr* luftpistole* schreckschuss* softair* munition pfefferspray airsoft air_rifle air_pistol ammunition
+    pepper_spray
 
 # Products that are always for ages 18 and up.
 alcohol:
@@ -22,12 +24,14 @@ age_bands:
       babybekleidung babymode babyausstattung babyartikel babybuch strampler* schnuller* *rassel beißring*
       greifling* spieluhr schmusetuch lätzchen krabbeldecke* spielbogen fühlbuch pappbilderbuch neugeborene*
       newborn babies baby_toy baby_toys baby_blanket baby_clothes baby_clothing baby_gift rattle teether pacifier
+      windeltorte* baby_s
   - ages: { min: 3, max: 12 }
     taxonomy: [1253, 1249]
     keywords: >
       kinder* *spielzeug* spielwaren kuscheltier* plüschtier* stofftier* teddybär* *puppe puppen* *bausteine
       bauklötze bilderbuch bilderbücher vorlesebuch wimmelbuch erstleser* spielzelt spielküche laufrad
-      playmobil duplo kids children childrens toy toys doll dolls teddy_bear picture_book
+      playmobil duplo kids children childrens toy toys doll dolls teddy_bear picture_book knete schleich tonie
+      tonies toniebox hörfigur* schultüte* einschulung train_set
     exceptions: >
       hundespielzeug* katzenspielzeug* tierspielzeug* kinderleicht* kindersicher* kinderwunsch* kinderwagen*
       kinderarbeit kindererziehung schneiderpuppe dog_toy dog_toys cat_toy cat_toys pet_toy pet_toys toys_games

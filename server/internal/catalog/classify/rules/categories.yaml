@@ -39,7 +39,8 @@ categories:
       spielküche spielset spielkarten schaukelpferd laufrad lenkdrachen lego playmobil duplo toy toys jigsaw* game
       games chess doll dolls playset teddy_bear building_blocks action_figure rattle teether playing_cards
       speelgoed *rasseln spieluhren schnuller* spielbogen lauflernwagen spielhaus sandkasten bällebad
-      spielfahrzeug* rutschauto kreisel kaufladen rattles playhouse play_mat
+      spielfahrzeug* rutschauto kreisel kaufladen rattles playhouse play_mat zauberwürfel knete schleich tonie
+      tonies toniebox hörfigur* badeente* plushie* train_set magic_tricks
     exceptions: >
       beispiel beispiele hörspiel hörspiele windspiel wasserspiel farbspiel farbenspiel lichtspiel schneiderpuppe
       hundespielzeug* katzenspielzeug* dog_toy dog_toys cat_toy cat_toys windspiele vogelspielzeug game_console
@@ -80,7 +81,7 @@ categories:
       coffee_grinder espresso_machine french_press milk_frother water_bottle keuken* espressomachine*
       *koffieappara* koffiezetappara* koffiemachine* koffiemolen* padmachine* melkopschuimer* *kannen *mühlen
       teesiebe gewürzregal* brotkasten kühltasche* topflappen tafelgeschirr tablett barware tea_strainer
-      tea_infuser spice_rack
+      tea_infuser spice_rack untersetzer frühstücksbrett* picknickkorb coaster coasters picnic_basket
     exceptions: >
       *durchmesser pulsmesser höhenmesser entfernungsmesser rasiermesser *hersteller darsteller bestseller
       aufsteller aschenbecher zahnputzbecher würfelbecher gießkanne windmühle ferngläser brillengläser peter_pan
@@ -128,7 +129,8 @@ categories:
       beddengoed dekbed* *laken *lakens woondecoratie buchstütze* fußmatten raumdüfte dekofigur* dekoschale*
       schneekugel* sanduhr* traumfänger windspiel girlande* globus mirror mirrors clock clocks vases figurine*
       wreath* doormat* bookend* picture_frames home_fragrance home_fragrances dried_flowers bird_feeder wine_rack
-      coat_rack garden_hose cat_food dog_food pet_food
+      coat_rack garden_hose cat_food dog_food pet_food leinwandbild* fotorahmen türschild* nachtlicht* rosenbox
+      art_print photo_frame night_light reed_diffuser keepsake_box trinket_dish bouquet
     exceptions: >
       hundert* fußbett katzenauge* stirnlampe cushion_foundation plaid_shirt plaid_skirt plaid_scarf makeup_tools
       styling_tools nail_tools
@@ -174,9 +176,12 @@ categories:
       *aufstrich *nusscreme olivenöl* *essig balsamico* *gewürz* *senf pesto pasta *sauce *saucen *soße *käse
       salami nüsse präsentkorb geschenkkorb *kaffee kaffeebohnen espresso espressobohnen tee tees grüntee
       schwarztee kräutertee früchtetee matcha *wein *weine weinpaket riesling *burgunder merlot chardonnay
-      sauvignon primitivo rioja *sekt prosecco champagner crémant *bier *biere spirituosen whisky whiskey gin rum
+      sauvignon primitivo rioja *sekt prosecco champagner crémant *bier *biere spirituosen gin rum
       wodka vodka *likör obstbrand grappa cognac tequila food groceries gourmet chocolate chocolates candy sweets
       biscuits cookies fudge honey jam olive_oil spices cheese hamper coffee tea teas wine wines champagne beer
-      beers cider spirits liqueur bourbon brandy single_malt backmischung* *soßen marinade*
+      beers cider spirits liqueur bourbon brandy single_malt backmischung* *soßen marinade* barolo chianti pinot
+      malbec shiraz syrah cabernet tempranillo dornfelder silvaner veltliner lugana cava sherry tawny_port pils ipa
+      ale whisky* whiskey* *liköre *schnaps edelbrand weinbrand aperitif cocktail cocktails scotch aperol limoncello
+      amaretto ouzo mezcal calvados wermut vermouth absinth obstler *brände
     exceptions: >
       *schwein insekt barbier probier

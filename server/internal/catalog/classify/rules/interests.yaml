@@ -130,9 +130,11 @@ interests:
     keywords: >
       weinprobe* weinverkostung weinseminar weinpaket* *weinglas *weingläser weinregal* weinkühler weinkaraffe
       weingut winzer* *dekanter sommelier* korkenzieher riesling *burgunder chardonnay sauvignon primitivo
-      corkscrew wine_glass wine_glasses wine_rack wine_tasting
+      corkscrew wine_glass wine_glasses wine_rack wine_tasting weingeschenk* weinset weinpräsent* weinkiste
+      weinflasche*
     ambiguous_keywords: >
-      *wein *weine *sekt prosecco champagner crémant merlot rioja barolo chianti pinot wine wines champagne
+      *wein *weine *sekt prosecco champagner crémant merlot rioja barolo chianti pinot wine wines champagne malbec
+      shiraz syrah cabernet tempranillo dornfelder silvaner veltliner lugana cava sherry tawny_port
     exceptions: >
       *schwein *schweine insekt wine_red wine_gums
   - slug: beer_spirits
@@ -140,10 +142,12 @@ interests:
     taxonomy: [414, 417, 651, 6957, 7568, 1817, 3014]
     keywords: >
       bierprobe bierverkostung bierglas biergläser bierkrug bierbrau* bierpaket brauset braukurs brauerei*
-      spirituosen whiskyglas whiskygläser whiskysteine cocktailshaker cocktailkurs cocktailset craft_beer single_malt
+      spirituosen whiskyglas whiskygläser whiskysteine cocktailshaker cocktailkurs cocktailset craft_beer
+      single_malt biergeschenk* bierset bierbox schnapsglas schnapsgläser flachmann hip_flask
     ambiguous_keywords: >
       *bier *biere pils ipa whisky* whiskey* gin rum wodka vodka *likör *liköre *schnaps obstbrand edelbrand
-      weinbrand grappa cognac tequila aperitif cocktail cocktails beer beers ale cider spirits liqueur bourbon brandy
+      weinbrand grappa cognac tequila aperitif cocktail cocktails beer beers ale cider spirits liqueur bourbon
+      brandy scotch aperol limoncello amaretto ouzo mezcal calvados wermut vermouth absinth obstler *brände
     exceptions: barbier probier malzbier ginger_beer ginger_ale root_beer
   - slug: sweets
     categories: [food_drink, experiences]
