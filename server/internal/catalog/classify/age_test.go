@@ -36,6 +36,7 @@ func TestAgeBand(t *testing.T) {
 		"shelf life":                   {Input{Description: "Hält 6-12 Monate."}, AgeBand{13, 120}},
 		"alcohol taxonomy":             {Input{Description: "Trinkreif ab 3 Jahren.", Taxonomy: "499676"}, AgeBand{18, 120}},
 		"alcohol keyword":              {Input{Title: "Rotwein", AgeGroup: "kids"}, AgeBand{18, 120}},
+		"alcohol inside a gift set":    {Input{Title: "Kühltasche mit 6 Bier", Taxonomy: "166"}, AgeBand{18, 120}},
 		"alcohol sold with glasses":    {Input{Title: "Whisky und zwei Gläser"}, AgeBand{18, 120}},
 	} {
 		t.Run(name, func(t *testing.T) {

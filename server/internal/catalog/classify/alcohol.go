@@ -13,6 +13,7 @@ var alcoholContentPattern = regexp.MustCompile(`(?i)(?:^|[^\d.,])[1-9]\d?(?:[.,]
 
 func (c *Classifier) isAlcohol(product features, interests []string) bool {
 	return product.lineage.containsAny(c.rules.Alcohol.TaxonomyIDs) ||
+		product.matchKeywords(c.alcoholMatcher) != 0 ||
 		slices.ContainsFunc(interests, func(slug string) bool { return slices.Contains(c.rules.Alcohol.Interests, slug) })
 }
 

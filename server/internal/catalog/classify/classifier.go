@@ -35,6 +35,7 @@ type Classifier struct {
 	rules                    ruleSet
 	taxonomy                 taxonomy
 	exclusionMatcher         keywordMatcher
+	alcoholMatcher           keywordMatcher
 	ageBandMatcher           keywordMatcher
 	categoryMatcher          keywordMatcher
 	interestMatcher          keywordMatcher
@@ -63,6 +64,7 @@ func New() (*Classifier, error) {
 		rules:                    rules,
 		taxonomy:                 nodes,
 		exclusionMatcher:         newKeywordMatcher([]rule{rules.Excluded}, getKeywords),
+		alcoholMatcher:           newKeywordMatcher([]rule{rules.Alcohol}, getKeywords),
 		ageBandMatcher:           newKeywordMatcher(rules.AgeBands, getKeywords),
 		categoryMatcher:          newKeywordMatcher(rules.Categories, getKeywords),
 		interestMatcher:          newKeywordMatcher(rules.Interests, getKeywords),

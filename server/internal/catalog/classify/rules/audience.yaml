@@ -14,6 +14,11 @@ excluded:
 alcohol:
   taxonomy: [499676, 3577, 3735]
   interests: [wine, beer_spirits]
+  # Drinks that name no colour. They count in every category, because gift sets contain them.
+  keywords: >
+    bier biere beer beers wein rotwein* weißwein* glühwein* sekt prosecco whisky whiskey gin rum wodka vodka
+    *likör *schnaps
+  exceptions: ginger_beer root_beer
 
 # When the keywords of several bands match, the first band wins.
 age_bands:
