@@ -29,6 +29,10 @@ func findImageURL(links []string) string {
 }
 
 func parseWebURL(link string) (*url.URL, bool) {
+	// Shop templates write links without a scheme, such as "//cdn.example/a.jpg".
+	if strings.HasPrefix(link, "//") {
+		link = "https:" + link
+	}
 	parsed, err := url.Parse(strings.ReplaceAll(link, " ", "%20"))
 	return parsed, err == nil && parsed.Hostname() != "" && (parsed.Scheme == "http" || parsed.Scheme == "https")
 }

@@ -139,6 +139,7 @@ func TestParseDeeplink(t *testing.T) {
 		"http://shop.example/a":        "https://shop.example/a",
 		"http://shop.example:8000/a":   "http://shop.example:8000/a",
 		"HTTPS://shop.example/?q=a b":  "https://shop.example/?q=a%20b",
+		"//shop.example/a":             "https://shop.example/a",
 		"shop.example/a":               "",
 		"intent://shop.example/#start": "",
 	} {

@@ -8,6 +8,7 @@ import (
 	"errors"
 	"fmt"
 	"io"
+	"regexp"
 
 	"golang.org/x/text/encoding/unicode"
 	"golang.org/x/text/transform"
@@ -24,6 +25,8 @@ const (
 	gzipSignature    = "\x1f\x8b"
 	formatProbeBytes = 512
 )
+
+var htmlPagePattern = regexp.MustCompile(`(?i)^<(!doctype )?html\b`)
 
 // Reader streams the rows of one feed.
 type Reader interface {
@@ -48,6 +51,9 @@ func NewReader(source io.Reader) (Reader, error) {
 	probe = bytes.TrimSpace(probe)
 	if len(probe) == 0 {
 		return nil, ErrEmpty
+	}
+	if htmlPagePattern.Match(probe) {
+		return nil, errors.New("feed is an HTML page: its download may have failed")
 	}
 	if probe[0] == '<' {
 		return newXMLReader(text), nil

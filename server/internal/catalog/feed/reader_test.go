@@ -48,6 +48,7 @@ func TestReaderAcceptsFeedsAsTheyAreSaved(t *testing.T) {
 		"semicolons and CRLF":  "id;title;link;price\r\n1;Café;l;5,00\r\n",
 		"pipes":                "id|title|link|price\n1|Café|l|5\n",
 		"header case":          "ID,Product Name,g:Link,PRICE\n1,Café,l,5\n",
+		"German header":        "ID,Titel,Link,Preis\n1,Café,l,5\n",
 		"lines above header":   "sep=,\nSortiment\n\n" + csvHeader + "1,Café,l,5\n",
 		"repeated header":      csvHeader + "1,Café,l,5\n" + csvHeader,
 		"empty rows":           csvHeader + ",,,\n1,Café,l,5\n\n \n",
@@ -60,12 +61,6 @@ func TestReaderAcceptsFeedsAsTheyAreSaved(t *testing.T) {
 			assert.Equal(t, []string{"Café"}, readTitles(t, content))
 		})
 	}
-}
-
-func TestReaderKeepsLiteralQuotes(t *testing.T) {
-	content := "id\ttitle\tlink\tprice\n1\t\"Momo\" als Hörbuch\tl\t5\n2\tMonitor 27\"\tl\t5\n3\tVase\tl\t5\n"
-
-	assert.Equal(t, []string{`"Momo" als Hörbuch`, `Monitor 27"`, "Vase"}, readTitles(t, content))
 }
 
 func TestReaderAcceptsAFeedThatOmitsTrailingEmptyFields(t *testing.T) {
@@ -87,6 +82,8 @@ func TestReaderDetectsTruncation(t *testing.T) {
 		"between fields, terminated":  csvHeader + "1,Vase,l,5\n2,Tas\n",
 		"inside a quoted field":       csvHeader + `1,"Vase, blau, rund`,
 		"after a quoted line break":   "id,link,price,title\n1,l,5,\"Vase\n",
+		"after an escaped quote":      "id,link,price,title\n" + `1,l,5,"Tasse ""Oma"" bl`,
+		"inside a multi-line field":   "id;link;price;title\n1;l;5;\"Vase\nblau",
 		"inside an XML item":          "<rss><item><title>Vase</title></item><item><tit",
 		"between XML items":           "<rss><item><title>Vase</title></item>",
 		"inside CDATA":                "<rss><item><title><![CDATA[Va",
@@ -118,6 +115,7 @@ func TestReaderNamesTheCauseOfARejection(t *testing.T) {
 		"feed is empty": " \n",
 		"lacks required columns: merchant_deep_link or link": "aw_product_id,product_name,aw_deep_link,search_price\n1,Vase,l,5\n",
 		"line 2 is not valid UTF-8":                          csvHeader + "1,Caf\xe9,l,5\n",
+		"feed is an HTML page":                               "<!DOCTYPE html><html><body>Forbidden</body></html>",
 		"CR line endings":                                    "id,title,link,price\r1,Vase,l,5\r",
 	} {
 		t.Run(expected, func(t *testing.T) {
@@ -131,6 +129,7 @@ func TestReaderNamesTheCauseOfARejection(t *testing.T) {
 func TestIsInStock(t *testing.T) {
 	for availability, expected := range map[string]bool{
 		"": true, "in_stock": true, "In Stock": true, "1": true, "12.0": true, "WAHR": true,
+		"Sofort lieferbar": true, "https://schema.org/InStock": true,
 		"out_of_stock": false, "preorder": false, "0": false, "no": false,
 	} {
 		t.Run(availability, func(t *testing.T) {

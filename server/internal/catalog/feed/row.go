@@ -29,13 +29,13 @@ type Row struct {
 	Popularity         string
 }
 
-// The accepted names of each required field, in order of preference. Awin's aw_deep_link is not
-// among them because it tracks the user.
+// The accepted names of each required field, in order of preference: Awin's, Google's, and
+// Google's in German. Awin's aw_deep_link is not among them because it tracks the user.
 var (
 	idNames    = []string{"merchant_product_id", "id", "aw_product_id"}
-	titleNames = []string{"product_name", "title"}
+	titleNames = []string{"product_name", "title", "titel"}
 	linkNames  = []string{"merchant_deep_link", "link"}
-	priceNames = []string{"search_price", "price"}
+	priceNames = []string{"search_price", "price", "preis"}
 )
 
 // fieldLookup returns the value of the field with a normalised name, or "" when it is absent.
@@ -45,20 +45,20 @@ func newRow(line int, fields fieldLookup) Row {
 	return Row{
 		Line:               line,
 		ID:                 fields.getFirst(idNames...),
-		GroupID:            fields.getFirst("parent_product_id", "item_group_id"),
+		GroupID:            fields.getFirst("parent_product_id", "item_group_id", "produktgruppe"),
 		Title:              fields.getFirst(titleNames...),
-		Description:        fields.getFirst("description", "summary", "content", "product_short_description"),
+		Description:        fields.getFirst("description", "summary", "content", "product_short_description", "beschreibung"),
 		Link:               fields.getFirst(linkNames...),
-		ImageLinks:         fields.getAll("image_link", "merchant_image_url", "large_image", "aw_image_url"),
+		ImageLinks:         fields.getAll("image_link", "merchant_image_url", "large_image", "aw_image_url", "bildlink", "bild_url"),
 		Price:              fields.getFirst(priceNames...),
-		Currency:           fields.getFirst("currency"),
-		SalePrice:          fields.getFirst("sale_price"),
-		SalePeriod:         fields.getFirst("sale_price_effective_date"),
-		Availability:       fields.getFirst("availability", "in_stock"),
-		Taxonomy:           fields.getFirst("google_product_category"),
-		RetailerCategories: fields.getAll("product_type", "merchant_category", "category_name"),
-		AgeGroup:           fields.getFirst("age_group"),
-		Adult:              fields.getFirst("adult"),
+		Currency:           fields.getFirst("currency", "währung"),
+		SalePrice:          fields.getFirst("sale_price", "sonderangebotspreis"),
+		SalePeriod:         fields.getFirst("sale_price_effective_date", "sonderangebotszeitraum"),
+		Availability:       fields.getFirst("availability", "in_stock", "verfügbarkeit"),
+		Taxonomy:           fields.getFirst("google_product_category", "google_produktkategorie"),
+		RetailerCategories: fields.getAll("product_type", "merchant_category", "category_name", "produkttyp", "produktart"),
+		AgeGroup:           fields.getFirst("age_group", "altersgruppe"),
+		Adult:              fields.getFirst("adult", "nicht_jugendfrei"),
 		Popularity:         fields.getFirst("popularity_rank"),
 	}
 }
@@ -85,7 +85,9 @@ func (lookup fieldLookup) getAll(names ...string) []string {
 // IsInStock reports whether the product can be delivered now. A row without availability can.
 func (r Row) IsInStock() bool {
 	switch normalizeName(r.Availability) {
-	case "", "in_stock", "instock", "limited_availability", "available", "auf_lager", "lieferbar", "verfügbar":
+	case "", "in_stock", "instock", "limited_availability", "available",
+		"https://schema.org/instock", "http://schema.org/instock",
+		"auf_lager", "lieferbar", "sofort_lieferbar", "verfügbar", "sofort_verfügbar", "vorrätig":
 		return true
 	default:
 		return isAffirmative(r.Availability)
