@@ -27,6 +27,11 @@ func (jsonCodec) MarshalWrite(writer io.Writer, value any) error {
 	return json.NewEncoder(writer).Encode(value)
 }
 
+// UnmarshalRead buffers the body, which limitRequest bounds, because the library's stream decoder is slower.
 func (jsonCodec) UnmarshalRead(reader io.Reader, target any) error {
-	return json.NewDecoder(reader).Decode(target)
+	data, err := io.ReadAll(reader)
+	if err != nil {
+		return err
+	}
+	return json.Unmarshal(data, target)
 }

@@ -1,8 +1,8 @@
 package httpapi
 
 import (
-	"bytes"
 	"encoding/json"
+	"strings"
 	"testing"
 
 	"github.com/stretchr/testify/require"
@@ -19,9 +19,9 @@ func FuzzJSONCodecDecodesLikeTheStandardLibrary(f *testing.F) {
 
 	f.Fuzz(func(t *testing.T, body string) {
 		var expected, actual api.Schedule
-		expectedErr := json.NewDecoder(bytes.NewBufferString(body)).Decode(&expected)
+		expectedErr := json.Unmarshal([]byte(body), &expected)
 
-		actualErr := jsonCodec{}.UnmarshalRead(bytes.NewBufferString(body), &actual)
+		actualErr := jsonCodec{}.UnmarshalRead(strings.NewReader(body), &actual)
 
 		if expectedErr != nil {
 			require.Error(t, actualErr)
