@@ -1,14 +1,15 @@
 import { sortByName } from "./alphabetical";
-import { groupBy, memoize } from "./collections";
+import { groupBy } from "./collections";
 import type { Contact, Note } from "./records";
 import { cleanText, foldText, foldTextWithDigraphs } from "./text";
 
 const MAX_EXCERPT_PREFIX_LENGTH = 24;
+const TEXT_SEPARATOR = "\0";
 
 interface SearchIndexEntry {
   contact: Contact;
   nameText: string;
-  notes: readonly Note[];
+  notes: { note: Note; text: string }[];
 }
 
 export type SearchIndex = readonly SearchIndexEntry[];
@@ -32,16 +33,20 @@ interface SearchTerm {
   expanded: string;
 }
 
-/** The searchable form of `text`, with each umlaut in both spellings. Compute it once per text. */
-export function getSearchText(text: string): string {
-  const plainText = foldText(text);
-  const expandedText = foldTextWithDigraphs(text);
-  return expandedText === plainText ? plainText : `${plainText}\n${expandedText}`;
+/** Folds `texts` as one string, because a call costs more than a short text does. */
+function getSearchTexts(texts: readonly string[]): string[] {
+  const joinedText = texts.map((text) => text.replaceAll(TEXT_SEPARATOR, " ")).join(TEXT_SEPARATOR);
+  const plainTexts = foldText(joinedText).split(TEXT_SEPARATOR);
+  const expandedTexts = foldTextWithDigraphs(joinedText).split(TEXT_SEPARATOR);
+  return plainTexts.map((text, index) =>
+    text === expandedTexts[index] ? text : `${text}\n${expandedTexts[index]}`,
+  );
 }
 
-// An edit replaces only its own record, so every other text stays cached.
-const getNameText = memoize(({ name }: Contact): string => getSearchText(name), new WeakMap());
-const getNoteText = memoize(({ body }: Note): string => getSearchText(body), new WeakMap());
+/** The searchable form of `text`, with each umlaut in both spellings. Compute it once per text. */
+export function getSearchText(text: string): string {
+  return getSearchTexts([text]).join("");
+}
 
 export function parseSearchQuery(query: string): SearchTerm[] {
   return cleanText(query)
@@ -63,10 +68,16 @@ export function buildSearchIndex(
   contacts: readonly Contact[],
   notes: readonly Note[],
 ): SearchIndex {
-  const notesByContactId = groupBy(notes, (note) => note.contact_id);
-  return sortByName(contacts).map((contact) => ({
+  const noteTexts = getSearchTexts(notes.map(({ body }) => body));
+  const notesByContactId = groupBy(
+    notes.map((note, index) => ({ note, text: noteTexts[index] ?? "" })),
+    ({ note }) => note.contact_id,
+  );
+  const sortedContacts = sortByName(contacts);
+  const nameTexts = getSearchTexts(sortedContacts.map(({ name }) => name));
+  return sortedContacts.map((contact, index) => ({
     contact,
-    nameText: getNameText(contact),
+    nameText: nameTexts[index] ?? "",
     notes: notesByContactId.get(contact.id) ?? [],
   }));
 }
@@ -77,12 +88,11 @@ function findMatchedNote(
   terms: readonly SearchTerm[],
 ): Note | null {
   const noteTerms = terms.filter((term) => !matchesTerm(nameText, term));
-  if (!matchesQuery(notes.map(getNoteText).join("\n"), noteTerms)) return null;
-  return (
-    notes.find((note) => matchesQuery(getNoteText(note), noteTerms)) ??
-    notes.find((note) => noteTerms.some((term) => matchesTerm(getNoteText(note), term))) ??
-    null
-  );
+  if (!noteTerms.every((term) => notes.some(({ text }) => matchesTerm(text, term)))) return null;
+  const match =
+    notes.find(({ text }) => matchesQuery(text, noteTerms)) ??
+    notes.find(({ text }) => noteTerms.some((term) => matchesTerm(text, term)));
+  return match?.note ?? null;
 }
 
 /** Contacts whose name and notes contain every word of `query`: name matches first, each alphabetical. */
