@@ -4,17 +4,12 @@ import { SafeAreaProvider } from "react-native-safe-area-context";
 import { App } from "@/App";
 import type { Locale, Product, Records } from "@/logic/records";
 import type { AppServices } from "@/services/app-services";
-import { nativeDatePicker } from "@/services/platform/date-picker";
 import { buildRecords } from "../builders";
-import { createFakeAddressBook } from "../fakes/fake-address-book";
 import { createFakeClock } from "../fakes/fake-clock";
-import { createFakeKeyValueStorage } from "../fakes/fake-key-value-storage";
-import { createFakeNetworkMonitor } from "../fakes/fake-network-monitor";
-import { createFakePushGateway } from "../fakes/fake-push-gateway";
-import { createFakeTokenStorage } from "../fakes/fake-token-storage";
 import { createMemoryApi } from "../memory-api/memory-api";
 import { storeSession } from "../support/seed-storage";
-import { SAFE_AREA_INSETS, WINDOW_SIZE } from "./screen-metrics";
+import { SAFE_AREA_METRICS } from "./screen-metrics";
+import { createTestServices } from "./test-services";
 
 export const USER_EMAIL = "mara@example.com";
 
@@ -29,44 +24,12 @@ interface RenderOptions {
   services?: Partial<AppServices>;
 }
 
-function createTestServices(clock, server, deviceLocale) {
-  return {
-    apiUrl: "http://api.test",
-    fetch: server.fetch,
-    openSocket: server.openSocket,
-    networkMonitor: createFakeNetworkMonitor(),
-    keyValueStorage: createFakeKeyValueStorage(),
-    tokenStorage: createFakeTokenStorage(),
-    clock,
-    generateId: () => crypto.randomUUID(),
-    device: {
-      appVersion: "1.2.3",
-      platform: process.env.EXPO_OS,
-      osVersion: "18",
-      getLocale: () => deviceLocale,
-      getTimeZone: () => "Europe/Berlin",
-    },
-    pushGateway: createFakePushGateway(),
-    addressBook: createFakeAddressBook(),
-    checkoutBrowser: { openCheckout: jest.fn(async () => {}) },
-    crashReporter: { reportError: jest.fn() },
-    clipboard: { copyText: jest.fn(async () => true) },
-    datePicker: nativeDatePicker,
-    fileSharer: { shareFile: jest.fn(async () => {}), deleteSharedFiles: jest.fn() },
-    haptics: { playSuccess: jest.fn(), playError: jest.fn(), playSelection: jest.fn() },
-    linkOpener: { openUrl: jest.fn(async () => {}), openSystemSettings: jest.fn(async () => {}) },
-    setSystemColorScheme: jest.fn(),
-  };
-}
-
 async function mountApp(services) {
   // Sync, storage and timers run as they do on a phone, so updates also arrive outside act().
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   focusManager.setFocused(true);
   render(
-    <SafeAreaProvider
-      initialMetrics={{ frame: { x: 0, y: 0, ...WINDOW_SIZE }, insets: SAFE_AREA_INSETS }}
-    >
+    <SafeAreaProvider initialMetrics={SAFE_AREA_METRICS}>
       <App services={services} />
     </SafeAreaProvider>,
   );

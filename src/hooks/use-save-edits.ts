@@ -24,6 +24,7 @@ export function useSaveEdits(): SaveEdits {
         haptics.playError();
         showSnackbar({
           text: t(`common.limits.${result.limit}`, { limit: formatNumber(result.maxCount) }),
+          isError: true,
         });
         return false;
       }

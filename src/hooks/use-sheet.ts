@@ -7,7 +7,7 @@ interface SheetState<TValue> {
   value?: TValue;
 }
 
-interface SheetControls<TValue> extends SheetState<TValue> {
+interface SheetControls<TValue> extends Omit<SheetState<TValue>, "openCount"> {
   /** Changes on each opening. As the sheet component's `key`, it resets that component's form. */
   key: string;
   openSheet(value: TValue): void;
@@ -26,5 +26,6 @@ export function useSheet<TValue = void>(): SheetControls<TValue> {
     () => setState((previous) => ({ ...previous, isOpen: false })),
     [],
   );
-  return { ...state, key: `${sheetId}:${state.openCount}`, openSheet, closeSheet };
+  const { isOpen, value, openCount } = state;
+  return { isOpen, value, key: `${sheetId}:${openCount}`, openSheet, closeSheet };
 }

@@ -1,6 +1,6 @@
 import { buildContact, buildPlannedNotification } from "@dev/builders";
 import { createFakePushGateway } from "@dev/fakes/fake-push-gateway";
-import { goBack, openDrawerEntry, pressButton } from "@dev/testing/phone-actions";
+import { enterText, goBack, openDrawerEntry, pressButton } from "@dev/testing/phone-actions";
 import { renderApp } from "@dev/testing/render-app";
 import { act, screen, waitFor } from "@testing-library/react-native";
 
@@ -108,6 +108,51 @@ describe("a tap", () => {
       expect(screen.getByText("This contact was deleted")).toBeVisible();
     },
   );
+});
+
+describe("a tap while a note is being written", () => {
+  async function startNote() {
+    const app = await launchFromResponse(contactNotification);
+    await pressButton("Add note");
+    await enterText("Note", "Wants a yoga mat");
+    return app;
+  }
+
+  it("shows the new screen without the note's sheet", async () => {
+    const { emitResponse } = await startNote();
+
+    await emitResponse(giftNotification);
+
+    await screen.findByText("For Anna, 36");
+    expect(screen.queryByText("New note", { includeHiddenElements: true })).toBeNull();
+  });
+
+  it("shows the text again after going back", async () => {
+    const { emitResponse } = await startNote();
+    await emitResponse(giftNotification);
+    await screen.findByText("For Anna, 36");
+
+    await goBack();
+
+    expect(await screen.findByDisplayValue("Wants a yoga mat")).toBeVisible();
+  });
+
+  it("asks before returning to Today", async () => {
+    const { emitResponse } = await startNote();
+
+    await emitResponse(summaryNotification);
+
+    expect(await findHeading("Discard your changes?")).toBeVisible();
+  });
+
+  it("returns to Today when the text is discarded", async () => {
+    const { emitResponse } = await startNote();
+    await emitResponse(summaryNotification);
+
+    await pressButton("Discard");
+
+    expect(await findHeading("Today")).toBeVisible();
+  });
 });
 
 describe("Called today", () => {

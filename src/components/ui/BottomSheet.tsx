@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { type ReactNode, useEffect, useRef, useState } from "react";
 import { useReducedMotion } from "react-native-reanimated";
 import { DURATION_MS } from "@/theme/metrics";
@@ -16,34 +17,36 @@ export function BottomSheet({
   onClose,
   ...content
 }: SheetVisibility & SheetContent): ReactNode {
+  // A notification can open another screen. The sheet then waits until its own is focused again.
+  const isVisible = useIsFocused() && isOpen;
   const isMotionReduced = useReducedMotion();
-  const [isMounted, setIsMounted] = useState(isOpen);
+  const [isMounted, setIsMounted] = useState(isVisible);
   // A closing sheet keeps its last content, although the caller has already cleared its state.
-  const lastOpenContent = useRef(content);
+  const lastVisibleContent = useRef(content);
 
   useEffect(() => {
-    if (isOpen) {
-      lastOpenContent.current = content;
+    if (isVisible) {
+      lastVisibleContent.current = content;
     }
   });
 
   useEffect(() => {
-    if (isOpen) {
+    if (isVisible) {
       setIsMounted(true);
       return;
     }
     const timeout = setTimeout(() => setIsMounted(false), DURATION_MS.medium);
     return () => clearTimeout(timeout);
-  }, [isOpen]);
+  }, [isVisible]);
 
-  const isClosing = !isOpen && isMounted && !isMotionReduced;
-  if (!isOpen && !isClosing) {
+  const isClosing = !isVisible && isMounted && !isMotionReduced;
+  if (!isVisible && !isClosing) {
     return null;
   }
-  const visibleContent = isOpen ? content : lastOpenContent.current;
+  const panelContent = isVisible ? content : lastVisibleContent.current;
   return (
-    <Overlay label={visibleContent.title} onClose={onClose}>
-      <SheetPanel {...visibleContent} isOpen={isOpen} onClose={onClose} />
+    <Overlay label={panelContent.title} onClose={onClose}>
+      <SheetPanel {...panelContent} isOpen={isVisible} onClose={onClose} />
     </Overlay>
   );
 }

@@ -13,11 +13,18 @@ interface InlinePickerFormProps {
   onDone: (value: Date) => void;
 }
 
+// The iOS picker shows the nearest allowed date without reporting a change.
+function clampValue({ value, minimumDate, maximumDate }: PickerOptions): Date {
+  if (minimumDate && value < minimumDate) return minimumDate;
+  if (maximumDate && value > maximumDate) return maximumDate;
+  return value;
+}
+
 function InlinePickerForm({ InlinePicker, options, onDone }: InlinePickerFormProps): ReactNode {
   const { t } = useTranslation();
   const { colorScheme } = useTheme();
   const { languageTag } = useFormats();
-  const [value, setValue] = useState(options.value);
+  const [value, setValue] = useState(clampValue(options));
   return (
     <>
       <InlinePicker
@@ -45,7 +52,7 @@ export function DateTimeSheet({
   onSelect,
   ...options
 }: DateTimeSheetProps): ReactNode {
-  const { datePicker } = useServices();
+  const { datePicker, crashReporter } = useServices();
 
   function finishSelection(value: Date | null): void {
     onClose();
@@ -55,8 +62,12 @@ export function DateTimeSheet({
   }
 
   const openDialog = useEffectEvent(async () => {
-    if (datePicker.presentation === "dialog") {
+    if (datePicker.presentation !== "dialog") return;
+    try {
       finishSelection(await datePicker.openDialog(options));
+    } catch (error) {
+      crashReporter.reportError(error);
+      onClose();
     }
   });
 

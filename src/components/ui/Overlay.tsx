@@ -1,5 +1,5 @@
-import type { ReactNode } from "react";
-import { Modal, Platform, StyleSheet } from "react-native";
+import { type ReactNode, useLayoutEffect } from "react";
+import { Keyboard, Modal, Platform, StyleSheet } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { FullWindowOverlay } from "react-native-screens";
 
@@ -10,18 +10,25 @@ interface OverlayProps {
   children: ReactNode;
 }
 
-/** Shows its children above every screen, and above overlays that were mounted earlier. */
-export function Overlay({ label, onClose, children }: OverlayProps): ReactNode {
-  const content = (
-    <GestureHandlerRootView style={styles.content} onAccessibilityEscape={onClose}>
-      {children}
-    </GestureHandlerRootView>
+// While iOS dismisses a Modal it cannot present another, nor the browser or the share sheet.
+function WindowOverlay({ onClose, children }: OverlayProps): ReactNode {
+  // A covered input would keep the focus. This runs before an input among the children receives it.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
+  return (
+    <FullWindowOverlay>
+      {/* onAccessibilityEscape alone does not exempt a view from flattening. */}
+      <GestureHandlerRootView
+        collapsable={false}
+        onAccessibilityEscape={onClose}
+        style={styles.content}
+      >
+        {children}
+      </GestureHandlerRootView>
+    </FullWindowOverlay>
   );
+}
 
-  // While iOS dismisses a Modal it cannot present another, nor the browser or the share sheet.
-  if (Platform.OS === "ios") {
-    return <FullWindowOverlay>{content}</FullWindowOverlay>;
-  }
+function ModalOverlay({ label, onClose, children }: OverlayProps): ReactNode {
   return (
     <Modal
       transparent
@@ -30,10 +37,13 @@ export function Overlay({ label, onClose, children }: OverlayProps): ReactNode {
       aria-label={label}
       onRequestClose={onClose}
     >
-      {content}
+      <GestureHandlerRootView style={styles.content}>{children}</GestureHandlerRootView>
     </Modal>
   );
 }
+
+/** Shows its children above every screen, and above overlays that were mounted earlier. */
+export const Overlay = Platform.OS === "ios" ? WindowOverlay : ModalOverlay;
 
 const styles = StyleSheet.create({
   content: { flex: 1 },

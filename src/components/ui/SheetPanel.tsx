@@ -34,6 +34,7 @@ interface SheetPanelProps extends SheetContent {
 }
 
 const CLOSE_DRAG_DISTANCE = 80;
+const CLOSE_DRAG_VELOCITY = 800;
 const OPEN_TIMING = { duration: DURATION_MS.long, easing: Easing.out(Easing.exp) };
 const CLOSE_TIMING = { duration: DURATION_MS.medium, easing: Easing.in(Easing.quad) };
 
@@ -59,12 +60,13 @@ export function SheetPanel({
   }, [isOpen, offset, windowHeight]);
 
   const dragGesture = Gesture.Pan()
+    .withTestId("sheet-drag")
     .runOnJS(true)
     .onUpdate((event) => offset.set(Math.max(0, event.translationY)))
     .onEnd((event) => {
       // onClose may keep the sheet open, for example to ask about unsaved text.
       offset.set(withTiming(0, CLOSE_TIMING));
-      if (event.translationY > CLOSE_DRAG_DISTANCE) {
+      if (event.translationY > CLOSE_DRAG_DISTANCE || event.velocityY > CLOSE_DRAG_VELOCITY) {
         onClose();
       }
     });
@@ -85,7 +87,8 @@ export function SheetPanel({
   );
 
   return (
-    <View aria-hidden={!isOpen} style={[styles.fill, !isOpen && styles.inert]}>
+    // If this view were flattened while open, closing would reparent its native children.
+    <View collapsable={false} aria-hidden={!isOpen} style={[styles.fill, !isOpen && styles.inert]}>
       <Animated.View
         style={[
           StyleSheet.absoluteFill,

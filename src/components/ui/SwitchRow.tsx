@@ -18,7 +18,8 @@ export function SwitchRow({ title, subtitle, isOn, onChange }: SwitchRowProps): 
       subtitle={subtitle}
       accessory={
         <Switch
-          aria-label={title}
+          // Unlike View, Switch does not map aria-label to the native property.
+          accessibilityLabel={title}
           value={isOn}
           onValueChange={onChange}
           trackColor={{ false: colors.borderStrong, true: colors.accent }}

@@ -1,4 +1,4 @@
-import { type ReactNode, type Ref, useState } from "react";
+import { type ReactNode, type Ref, useImperativeHandle, useRef, useState } from "react";
 import { StyleSheet, TextInput, type TextInputProps } from "react-native";
 import { CONTROL_HEIGHT, SPACE } from "@/theme/metrics";
 import { MAX_FONT_SCALES, TEXT_STYLES } from "@/theme/typography";
@@ -6,6 +6,7 @@ import { useTheme } from "@/theme/use-theme";
 import { Field, type FieldTexts } from "./Field";
 import type { IconName } from "./Icon";
 import { InputFrame } from "./InputFrame";
+import { useAutoFocusRetry } from "./use-auto-focus-retry";
 
 interface TextBoxProps extends TextInputProps {
   label: string;
@@ -21,6 +22,7 @@ export function TextBox({
   icon,
   accessory,
   isInvalid,
+  ref,
   style,
   onFocus,
   onBlur,
@@ -28,9 +30,13 @@ export function TextBox({
 }: TextBoxProps): ReactNode {
   const { colors, colorScheme } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const inputRef = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => inputRef.current as TextInput, []);
+  useAutoFocusRetry(inputRef, inputProps.autoFocus);
   return (
     <InputFrame icon={icon} isFocused={isFocused} isInvalid={isInvalid}>
       <TextInput
+        ref={inputRef}
         aria-label={label}
         placeholderTextColor={colors.textSecondary}
         cursorColor={colors.accent}

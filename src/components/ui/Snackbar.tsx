@@ -1,0 +1,61 @@
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import Animated, { FadeInDown, FadeOut } from "react-native-reanimated";
+import { useBottomPadding } from "@/hooks/use-bottom-padding";
+import type { SnackbarMessage } from "@/hooks/use-snackbar";
+import { COLORS } from "@/theme/colors";
+import { DURATION_MS, RADIUS, SCREEN_PADDING, SPACE } from "@/theme/metrics";
+import { ColorSchemeContext, useTheme } from "@/theme/use-theme";
+import { LinkButton } from "./LinkButton";
+import { ThemedText } from "./ThemedText";
+
+// Keeps the snackbar above a floating button or a screen's footer.
+const BOTTOM_OFFSET = 84;
+
+interface SnackbarProps {
+  message: SnackbarMessage;
+  onDismiss: () => void;
+}
+
+export function Snackbar({ message: { text, action }, onDismiss }: SnackbarProps): ReactNode {
+  const invertedScheme = useTheme().colorScheme === "dark" ? "light" : "dark";
+  const bottom = useBottomPadding() + BOTTOM_OFFSET;
+
+  function runAction(): void {
+    onDismiss();
+    action?.onPress();
+  }
+
+  return (
+    <Animated.View
+      role="status"
+      entering={FadeInDown.duration(DURATION_MS.medium)}
+      exiting={FadeOut.duration(DURATION_MS.short)}
+      style={[styles.snackbar, { bottom, backgroundColor: COLORS[invertedScheme].background }]}
+    >
+      <ColorSchemeContext value={invertedScheme}>
+        <ThemedText variant="small" style={styles.text}>
+          {text}
+        </ThemedText>
+        {action && <LinkButton label={action.label} onPress={runAction} />}
+      </ColorSchemeContext>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  snackbar: {
+    position: "absolute",
+    left: SCREEN_PADDING,
+    right: SCREEN_PADDING,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "flex-end",
+    columnGap: SPACE.lg,
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: 2,
+    borderRadius: RADIUS.button,
+  },
+  text: { flexGrow: 1, flexBasis: 150, paddingVertical: SPACE.md },
+});
