@@ -3,6 +3,9 @@
 /** "granted", "denied" or "undetermined" */
 export const PERMISSION_KEY = "dearday-preview.notification-permission";
 
+/** Replaces the scheduling of notifications: "failed" or "pending". */
+export const SCHEDULE_RESULT_KEY = "dearday-preview.schedule-result";
+
 /** The answer to the address-book prompt: "full", "limited" or "denied". */
 export const ADDRESS_BOOK_ACCESS_KEY = "dearday-preview.address-book-access";
 

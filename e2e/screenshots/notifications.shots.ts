@@ -47,6 +47,41 @@ test("notifications of a new account", async ({ page, t, openApp, captureScreen 
   await captureScreen("notifications-first-use");
 });
 
+test("notifications while scheduling", async ({
+  page,
+  t,
+  openApp,
+  sampleRecords,
+  captureScreen,
+}) => {
+  await openApp(sampleRecords, { scheduleResult: "pending" });
+  await openScreen(page, t);
+  await expect(page.getByRole("progressbar", { name: t("common.loading") })).toBeVisible();
+  await captureScreen("notifications-loading");
+});
+
+test.describe("with a phone that rejects notifications", () => {
+  test.use({ expectedConsolePattern: /simulated schedule failure/ });
+
+  test("notifications after a failure", async ({
+    page,
+    t,
+    openApp,
+    sampleRecords,
+    captureScreen,
+  }) => {
+    await openApp(sampleRecords, { scheduleResult: "failed" });
+    await openScreen(page, t);
+    await expect(page.getByText(t("notifications.failed.title"))).toBeVisible();
+    await captureScreen("notifications-failed");
+
+    await page.route("**/api/sync*", (route) => route.abort());
+    await page.getByRole("radio", { name: t("labels.emailReminderMode.always") }).click();
+    await page.getByText(t("notifications.email.failed")).evaluate((text) => text.scrollIntoView());
+    await captureScreen("notifications-email-failed");
+  });
+});
+
 test("a call notification", async ({ page, t, openApp, getSampleContact, captureScreen }) => {
   const contact = {
     ...getSampleContact("Anna Berger"),

@@ -1,11 +1,13 @@
 import { createFakeKeyValueStorage } from "@dev/fakes/fake-key-value-storage";
 import { createFakeTokenStorage } from "@dev/fakes/fake-token-storage";
 import type { AddressBookReadResult } from "@dev/preview/preview-address-book";
+import type { ScheduleResult } from "@dev/preview/preview-push-gateway";
 import {
   ADDRESS_BOOK_ACCESS_KEY,
   ADDRESS_BOOK_READ_RESULT_KEY,
   FONT_SCALE_KEY,
   PERMISSION_KEY,
+  SCHEDULE_RESULT_KEY,
 } from "@dev/preview/storage-keys";
 import { storeSession } from "@dev/support/seed-storage";
 import type { Page } from "@playwright/test";
@@ -16,6 +18,8 @@ import { type Account, pullAllChanges } from "./accounts";
 export interface LaunchOptions {
   /** Defaults to "granted" for a signed-in app and to "undetermined" for a fresh install. */
   notificationPermission?: NotificationPermission;
+  /** By default, scheduling a notification succeeds. */
+  scheduleResult?: ScheduleResult;
   /** The answer to the address-book prompt. Defaults to "full". */
   addressBookAccess?: AddressBookAccess;
   /** By default, reading the address book returns the demo entries. */
@@ -36,6 +40,7 @@ export async function launchApp(
     previewUrl,
     account,
     notificationPermission,
+    scheduleResult,
     addressBookAccess = "full",
     addressBookReadResult,
     fontScale = 1,
@@ -44,6 +49,7 @@ export async function launchApp(
   const keyValueStorage = createFakeKeyValueStorage();
   const defaultPermission = account ? "granted" : "undetermined";
   await keyValueStorage.setItem(PERMISSION_KEY, notificationPermission ?? defaultPermission);
+  await keyValueStorage.setItem(SCHEDULE_RESULT_KEY, scheduleResult ?? "");
   await keyValueStorage.setItem(ADDRESS_BOOK_ACCESS_KEY, addressBookAccess);
   await keyValueStorage.setItem(ADDRESS_BOOK_READ_RESULT_KEY, addressBookReadResult ?? "");
   await keyValueStorage.setItem(FONT_SCALE_KEY, String(fontScale));
