@@ -8,9 +8,9 @@ import { SafeAreaProvider } from "react-native-safe-area-context";
 import { AppearanceProvider } from "@/components/providers/AppearanceProvider";
 import { DataProvider } from "@/components/providers/DataProvider";
 import { LanguageProvider } from "@/components/providers/LanguageProvider";
+import { SchedulerProvider } from "@/components/providers/SchedulerProvider";
 import { SnackbarProvider } from "@/components/providers/SnackbarProvider";
 import { TodayProvider } from "@/components/providers/TodayProvider";
-import { ReminderScheduler } from "@/components/reminders/ReminderScheduler";
 import { useServices } from "@/hooks/use-services";
 import { useSession } from "@/hooks/use-session";
 import { AppNavigator } from "@/navigation/AppNavigator";
@@ -52,13 +52,13 @@ export function App({ services }: { services: AppServices }): ReactNode {
       <SafeAreaProvider>
         <KeyboardProvider>
           <DataProvider services={services}>
-            <ReminderScheduler>
+            <SchedulerProvider>
               <LanguageProvider>
                 <AppearanceProvider>
                   <AppContent />
                 </AppearanceProvider>
               </LanguageProvider>
-            </ReminderScheduler>
+            </SchedulerProvider>
           </DataProvider>
         </KeyboardProvider>
       </SafeAreaProvider>

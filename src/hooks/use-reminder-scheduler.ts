@@ -5,6 +5,6 @@ export const SchedulerContext = createContext<Scheduler | null>(null);
 
 export function useReminderScheduler(): Scheduler {
   const scheduler = useContext(SchedulerContext);
-  if (scheduler === null) throw new Error("useReminderScheduler requires a ReminderScheduler");
+  if (scheduler === null) throw new Error("useReminderScheduler requires a SchedulerProvider");
   return scheduler;
 }

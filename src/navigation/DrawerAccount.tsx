@@ -2,7 +2,7 @@ import type { TFunction } from "i18next";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { Avatar } from "@/components/ui/Avatar";
+import { UserAvatar } from "@/components/UserAvatar";
 import type { IconName } from "@/components/ui/Icon";
 import { IconLabel } from "@/components/ui/IconLabel";
 import { ListRow } from "@/components/ui/ListRow";
@@ -41,7 +41,7 @@ export function DrawerAccount({ onOpenRoute }: DrawerAccountProps): ReactNode {
   const syncState = useSyncStatus();
   return (
     <ListRow
-      leading={<Avatar name={name} colorKey={email} />}
+      leading={<UserAvatar name={name} />}
       title={name}
       titleVariant="bodyStrong"
       maxTitleLines={2}

@@ -11,12 +11,12 @@ const MS_PER_MINUTE = 60_000;
 export function TodayProvider({ children }: { children: ReactNode }): ReactNode {
   const { clock } = useServices();
   const { timezone } = useSettings();
-  const [, renderAgain] = useReducer((renderCount: number) => renderCount + 1, 0);
+  const [, requestRender] = useReducer((renderCount: number) => renderCount + 1, 0);
   const now = clock.getTime();
 
-  useForegroundListener(renderAgain);
+  useForegroundListener(requestRender);
   useEffect(() => {
-    const timeout = setTimeout(renderAgain, MS_PER_MINUTE - (now % MS_PER_MINUTE));
+    const timeout = setTimeout(requestRender, MS_PER_MINUTE - (now % MS_PER_MINUTE));
     return () => clearTimeout(timeout);
   });
 

@@ -6,7 +6,7 @@ export const addressBook: Translations["addressBook"] = {
     title: "Hol deine Lieben\u00a0dazu",
     message: "Viele Geburtstage kennt dein Handy\u00a0schon.",
     selectionTitle: "Du wählst aus",
-    selectionMessage: "Alle anderen bleiben auf diesem Handy und erreichen uns nie.",
+    selectionMessage: "Alle anderen Einträge bleiben auf deinem Handy. Wir sehen sie nie.",
     uploadTitle: "Was dein Handy verlässt",
     uploadMessage:
       "Name, Geburtstag, Jahrestag, Nummer und Adresse der gewählten Personen speichern wir in deinem Konto.",
@@ -24,8 +24,8 @@ export const addressBook: Translations["addressBook"] = {
     action: "Weitere freigeben",
   },
   empty: {
-    title: "Niemand zum Übernehmen",
-    message: "Im Adressbuch dieses Handys haben wir niemanden gefunden.",
+    title: "Dein Adressbuch ist leer",
+    message: "Auf diesem Handy haben wir niemanden zum Übernehmen gefunden.",
   },
   failed: {
     title: "Das Adressbuch ließ sich nicht lesen",

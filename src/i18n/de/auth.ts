@@ -1,7 +1,7 @@
 import type { Translations } from "../en";
 
 export const auth: Translations["auth"] = {
-  tagline: "Kein Geburtstag vergessen.\nJedes Geschenk pünktlich.",
+  tagline: "Keinen Geburtstag vergessen.\nImmer pünktlich schenken.",
   emailLabel: "Deine E-Mail-Adresse",
   emailPlaceholder: "name@example.com",
   sendCode: "Code senden",

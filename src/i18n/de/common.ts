@@ -51,7 +51,7 @@ export const common: Translations["common"] = {
       "Nicht gespeichert. In Dearday passen bis zu {{limit}} Einträge. Lösche ein paar alte Notizen oder Geschenke.",
   },
   leadDays: {
-    off: "Kein Hinweis",
+    off: "Keine Geschenk-Erinnerung",
     before_one: "{{count}} Tag vorher",
     before_other: "{{count}} Tage vorher",
     decrease: "Einen Tag weniger",

@@ -8,7 +8,7 @@ export const labels: Translations["labels"] = {
     partner: "Partner/in",
     grandparent: "Großelternteil",
     friend: "Freund/in",
-    colleague: "Kolleg/in",
+    colleague: "Kollege/Kollegin",
     other: "Andere",
   },
   occasionKind: {

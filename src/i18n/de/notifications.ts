@@ -23,7 +23,7 @@ export const notifications: Translations["notifications"] = {
     unscheduledTitle: "Nächste Erinnerung",
     emptyTitle: "Noch steht nichts an",
     emptyMessage:
-      "Trag bei einem Kontakt einen Geburtstag ein oder lass dich an Anrufe erinnern. Das siehst du dann hier.",
+      "Trage bei einem Kontakt einen Geburtstag ein oder lass dich an Anrufe erinnern. Das siehst du dann hier.",
   },
   coverage: {
     title: "Auf diesem Handy",
@@ -48,7 +48,7 @@ export const notifications: Translations["notifications"] = {
     title: "Es klappt!",
     body: "So wird Dearday dich erinnern.",
     sent: "Gesendet. Nichts zu sehen? Prüfe, ob „Nicht stören“ aus ist.",
-    failed: "Das Senden hat nicht geklappt. Bitte versuch es noch einmal.",
+    failed: "Das Senden hat nicht geklappt. Bitte versuche es noch einmal.",
   },
   email: {
     title: "Auch per E-Mail",

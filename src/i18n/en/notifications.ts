@@ -25,7 +25,7 @@ export const notifications = {
   coverage: {
     title: "On this phone",
     until: "Scheduled until {{date}}",
-    message: "They arrive even offline. Opening Dearday moves this date on.",
+    message: "They arrive even offline. Each time you open Dearday, it plans further ahead.",
     laterTitle: "After that",
     later: {
       when_inactive:

@@ -112,11 +112,13 @@ export function SelectionStep({
         contentContainerStyle={styles.list}
         ListHeaderComponent={limitedAccessBanner}
         ListEmptyComponent={
-          <StatusView
-            icon="search"
-            title={t("addressBook.selection.noMatchTitle")}
-            message={t("addressBook.selection.noMatchMessage")}
-          />
+          <View style={styles.noMatch}>
+            <StatusView
+              icon="search"
+              title={t("addressBook.selection.noMatchTitle")}
+              message={t("addressBook.selection.noMatchMessage")}
+            />
+          </View>
         }
         renderSectionHeader={({ section }) => renderSectionHeader(section)}
         renderItem={({ item, index, section }) => (
@@ -143,5 +145,6 @@ export function SelectionStep({
 const styles = StyleSheet.create({
   search: { paddingHorizontal: SCREEN_PADDING, paddingVertical: SPACE.xs },
   banner: { marginTop: SPACE.sm },
+  noMatch: { marginTop: SPACE.xl },
   list: { paddingHorizontal: SCREEN_PADDING, paddingBottom: SCREEN_PADDING },
 });

@@ -22,6 +22,10 @@ interface UnavailableViewProps {
 export function UnavailableView({ cause, action }: UnavailableViewProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const addManually = {
+    label: t("addressBook.addManually"),
+    onPress: () => navigation.dispatch(StackActions.replace("ContactEdit")),
+  };
   return (
     <ScrollBody>
       <StatusView
@@ -29,13 +33,8 @@ export function UnavailableView({ cause, action }: UnavailableViewProps): ReactN
         title={t(`addressBook.${cause}.title`)}
         message={t(`addressBook.${cause}.message`)}
       >
-        {action && <Button {...action} />}
-        <LinkButton
-          align="center"
-          size="regular"
-          label={t("addressBook.addManually")}
-          onPress={() => navigation.dispatch(StackActions.replace("ContactEdit"))}
-        />
+        <Button {...(action ?? addManually)} />
+        {action && <LinkButton align="center" size="regular" {...addManually} />}
       </StatusView>
     </ScrollBody>
   );

@@ -2,20 +2,18 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
-import { ChoiceList } from "@/components/ui/ChoiceList";
+import { EmailModeChoices } from "@/components/reminders/EmailModeChoices";
 import { IconLabel } from "@/components/ui/IconLabel";
 import { SectionHeader } from "@/components/ui/SectionHeader";
 import { useNotificationPermission } from "@/hooks/use-notification-permission";
 import { useSettings } from "@/hooks/use-records";
 import { useReminderScheduler } from "@/hooks/use-reminder-scheduler";
-import { useSaveSettings } from "@/hooks/use-save-settings";
 import { useSession } from "@/hooks/use-session";
 import { useSyncStatus } from "@/hooks/use-sync-status";
-import { EMAIL_REMINDER_MODES } from "@/logic/records";
 import { SPACE } from "@/theme/metrics";
 
-/** Says so when the server's e-mail schedule may lack the latest changes. */
-function ReportProblem(): ReactNode {
+/** Renders only when the server's e-mail schedule may lack the latest changes. */
+function StaleScheduleNotice(): ReactNode {
   const { t } = useTranslation();
   const status = useStore(useReminderScheduler().store, (state) => state.status);
   const sync = useSyncStatus();
@@ -45,23 +43,14 @@ export function EmailSection(): ReactNode {
   const { t } = useTranslation();
   const { email_reminders: selectedMode } = useSettings();
   const email = useSession((session) => session.email);
-  const saveSettings = useSaveSettings();
   const { permission } = useNotificationPermission();
   const lacksPermission = permission === "denied" || permission === "undetermined";
   return (
     <>
       <SectionHeader title={t("notifications.email.title")} />
-      <ChoiceList
-        title={t("notifications.email.title")}
-        choices={EMAIL_REMINDER_MODES.map((mode) => ({
-          value: mode,
-          label: t(`labels.emailReminderMode.${mode}`),
-        }))}
-        selectedValue={selectedMode}
-        onSelect={(mode) => saveSettings({ email_reminders: mode })}
-      />
+      <EmailModeChoices title={t("notifications.email.title")} />
       <View style={styles.footnotes}>
-        <ReportProblem />
+        <StaleScheduleNotice />
         {selectedMode === "when_inactive" && lacksPermission && (
           <IconLabel
             icon="notifications-off-outline"

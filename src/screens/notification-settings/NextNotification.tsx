@@ -1,9 +1,9 @@
-import { LinearGradient } from "expo-linear-gradient";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import Animated, { FadeInUp } from "react-native-reanimated";
 import { NotificationCard } from "@/components/reminders/NotificationCard";
+import { GradientCard } from "@/components/ui/GradientCard";
 import { ThemedText } from "@/components/ui/ThemedText";
 import { useFormats } from "@/hooks/use-formats";
 import { useSettings } from "@/hooks/use-records";
@@ -11,8 +11,7 @@ import { useToday } from "@/hooks/use-today";
 import { formatDaysAhead } from "@/i18n/day-counts";
 import { getDaysBetween } from "@/logic/dates";
 import type { PlannedNotification } from "@/logic/notification-plan";
-import { COUNTDOWN_GRADIENT } from "@/theme/colors";
-import { DURATION_MS, RADIUS, SPACE } from "@/theme/metrics";
+import { DURATION_MS, SPACE } from "@/theme/metrics";
 
 interface NextNotificationProps {
   notification: PlannedNotification;
@@ -27,12 +26,7 @@ export function NextNotification({ notification, isScheduled }: NextNotification
   const today = useToday();
   const { id, date, title, body } = notification;
   return (
-    <LinearGradient
-      colors={COUNTDOWN_GRADIENT}
-      start={{ x: 0, y: 0 }}
-      end={{ x: 1, y: 1 }}
-      style={styles.lockScreen}
-    >
+    <GradientCard>
       <ThemedText role="heading" variant="sectionTitle" color="white" align="center">
         {t(isScheduled ? "notifications.next.title" : "notifications.next.unscheduledTitle")}
       </ThemedText>
@@ -49,12 +43,11 @@ export function NextNotification({ notification, isScheduled }: NextNotification
           timeLabel={formatDaysAhead(t, getDaysBetween(today, date))}
         />
       </Animated.View>
-    </LinearGradient>
+    </GradientCard>
   );
 }
 
 const styles = StyleSheet.create({
-  lockScreen: { padding: SPACE.lg, borderRadius: RADIUS.sheet },
   time: { marginTop: SPACE.xs },
   card: { marginTop: SPACE.lg },
 });

@@ -3,13 +3,13 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { PeopleIllustration } from "@/components/PeopleIllustration";
+import { UserAvatar } from "@/components/UserAvatar";
 import { Button } from "@/components/ui/Button";
 import { IntroHeading } from "@/components/ui/IntroHeading";
 import { LinkButton } from "@/components/ui/LinkButton";
 import { ScrollBody } from "@/components/ui/ScrollBody";
 import { getShortName } from "@/logic/names";
 import { SPACE } from "@/theme/metrics";
-import { UserAvatar } from "./UserAvatar";
 
 interface FirstContactStepProps {
   displayName: string;

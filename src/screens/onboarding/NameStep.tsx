@@ -5,13 +5,13 @@ import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet, View } from "react-native";
 import { z } from "zod";
 import { BrandMark } from "@/components/BrandMark";
+import { UserAvatar } from "@/components/UserAvatar";
 import { Button } from "@/components/ui/Button";
 import { FormTextField } from "@/components/ui/FormTextField";
 import { IntroHeading } from "@/components/ui/IntroHeading";
 import { ScrollBody } from "@/components/ui/ScrollBody";
 import { nameSchema } from "@/logic/text-schemas";
 import { SPACE } from "@/theme/metrics";
-import { UserAvatar } from "./UserAvatar";
 
 interface NameStepProps {
   initialName: string;

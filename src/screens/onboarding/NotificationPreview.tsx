@@ -1,11 +1,10 @@
-import { LinearGradient } from "expo-linear-gradient";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import Animated, { FadeInUp } from "react-native-reanimated";
 import { NotificationCard } from "@/components/reminders/NotificationCard";
+import { GradientCard } from "@/components/ui/GradientCard";
 import { useSettings } from "@/hooks/use-records";
-import { COUNTDOWN_GRADIENT } from "@/theme/colors";
 import { DURATION_MS, RADIUS, SPACE } from "@/theme/metrics";
 import { useTheme } from "@/theme/use-theme";
 
@@ -15,27 +14,23 @@ export function NotificationPreview(): ReactNode {
   const { colors } = useTheme();
   const settings = useSettings();
   return (
-    <LinearGradient
-      aria-hidden
-      colors={COUNTDOWN_GRADIENT}
-      start={{ x: 0, y: 0 }}
-      end={{ x: 1, y: 1 }}
-      style={styles.background}
-    >
-      <Animated.View entering={FadeInUp.duration(DURATION_MS.long).delay(DURATION_MS.medium)}>
-        <NotificationCard
-          title={t("onboarding.reminders.sampleTitle")}
-          body={t("reminders.giftPrompt")}
-          timeLabel={settings.reminder_time}
-        />
-        <View style={[styles.stackedNotification, { backgroundColor: colors.white }]} />
-      </Animated.View>
-    </LinearGradient>
+    <View aria-hidden>
+      <GradientCard style={styles.background}>
+        <Animated.View entering={FadeInUp.duration(DURATION_MS.long).delay(DURATION_MS.medium)}>
+          <NotificationCard
+            title={t("onboarding.reminders.sampleTitle")}
+            body={t("reminders.giftPrompt")}
+            timeLabel={settings.reminder_time}
+          />
+          <View style={[styles.stackedNotification, { backgroundColor: colors.white }]} />
+        </Animated.View>
+      </GradientCard>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  background: { padding: SPACE.lg, paddingBottom: SPACE.md, borderRadius: RADIUS.sheet },
+  background: { paddingBottom: SPACE.md },
   stackedNotification: {
     height: SPACE.sm,
     marginHorizontal: SPACE.lg,

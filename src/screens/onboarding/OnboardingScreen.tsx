@@ -35,12 +35,7 @@ export function OnboardingScreen(): ReactNode {
 
   const steps = [
     <NameStep key="name" initialName={settings.display_name} onSubmit={saveName} />,
-    <RemindersStep
-      key="reminders"
-      emailMode={settings.email_reminders}
-      onSelectEmailMode={(emailMode) => saveSettings({ email_reminders: emailMode })}
-      onContinue={showNextStep}
-    />,
+    <RemindersStep key="reminders" onContinue={showNextStep} />,
     <FirstContactStep
       key="first-contact"
       displayName={settings.display_name}

@@ -1,30 +1,19 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
+import { EmailModeChoices } from "@/components/reminders/EmailModeChoices";
 import { Button } from "@/components/ui/Button";
-import { ChoiceList } from "@/components/ui/ChoiceList";
 import { Field } from "@/components/ui/Field";
 import { IntroHeading } from "@/components/ui/IntroHeading";
 import { LinkButton } from "@/components/ui/LinkButton";
 import { ScrollBody } from "@/components/ui/ScrollBody";
 import { useIsNarrowLayout } from "@/hooks/use-is-narrow-layout";
 import { useNotificationPermission } from "@/hooks/use-notification-permission";
-import { EMAIL_REMINDER_MODES, type EmailReminderMode } from "@/logic/records";
 import { SPACE } from "@/theme/metrics";
 import { NotificationPreview } from "./NotificationPreview";
 import { useHasAskedForPermission } from "./use-has-asked-for-permission";
 
-interface RemindersStepProps {
-  emailMode: EmailReminderMode;
-  onSelectEmailMode: (emailMode: EmailReminderMode) => void;
-  onContinue: () => void;
-}
-
-export function RemindersStep({
-  emailMode,
-  onSelectEmailMode,
-  onContinue,
-}: RemindersStepProps): ReactNode {
+export function RemindersStep({ onContinue }: { onContinue: () => void }): ReactNode {
   const { t } = useTranslation();
   const isNarrow = useIsNarrowLayout();
   const { permission, requestPermission } = useNotificationPermission();
@@ -62,15 +51,7 @@ export function RemindersStep({
         {t("onboarding.reminders.message")}
       </IntroHeading>
       <Field label={t("onboarding.reminders.emailLabel")}>
-        <ChoiceList
-          title={t("onboarding.reminders.emailLabel")}
-          choices={EMAIL_REMINDER_MODES.map((value) => ({
-            value,
-            label: t(`labels.emailReminderMode.${value}`),
-          }))}
-          selectedValue={emailMode}
-          onSelect={onSelectEmailMode}
-        />
+        <EmailModeChoices title={t("onboarding.reminders.emailLabel")} />
       </Field>
     </ScrollBody>
   );

@@ -5,7 +5,7 @@ import { useStores } from "@/hooks/use-stores";
 import { createScheduler } from "@/stores/reminders/reminder-scheduler";
 
 /** Runs the scheduler, also while signed out: an expired session keeps its notifications. */
-export function ReminderScheduler({ children }: { children: ReactNode }): ReactNode {
+export function SchedulerProvider({ children }: { children: ReactNode }): ReactNode {
   const stores = useStores();
   const services = useServices();
   const [scheduler] = useState(() => createScheduler(stores, services));
