@@ -30,6 +30,32 @@ func TestInvalidArgumentsNameTheCause(t *testing.T) {
 	}
 }
 
+func TestExitStatusSeparatesUsageErrorsFromFailures(t *testing.T) {
+	for commandLine, expected := range map[string]int{
+		"list-feedback --help":                        0,
+		"import-products --partner Laden missing.csv": 1,
+		"import-products --dryrun":                    2,
+	} {
+		t.Run(commandLine, func(t *testing.T) {
+			err := runCommand(t.Context(), strings.Fields(commandLine), io.Discard)
+
+			assert.Equal(t, expected, reportResult(err, io.Discard, io.Discard))
+		})
+	}
+}
+
+func TestHelpIsPrintedOnStandardOutput(t *testing.T) {
+	for _, command := range []string{"serve", "import-products", "list-feedback"} {
+		t.Run(command, func(t *testing.T) {
+			var output strings.Builder
+
+			reportResult(runCommand(t.Context(), []string{command, "-h"}, io.Discard), &output, io.Discard)
+
+			assert.Contains(t, output.String(), "Usage: dearday "+command)
+		})
+	}
+}
+
 func TestServeNamesEveryMissingVariableAtOnce(t *testing.T) {
 	requiredVariables := []string{"DATABASE_URL", "JWT_SECRET", "SMTP_URL", "MAIL_FROM", "PUBLIC_URL"}
 	for _, variable := range requiredVariables {

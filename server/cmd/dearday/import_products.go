@@ -15,6 +15,16 @@ import (
 	"dearday/server/internal/catalog"
 )
 
+const importProductsUsage = `Usage: dearday import-products --partner NAME [--default-category SLUG] [--dry-run] FILE
+
+Replaces the partner's products in the database at DATABASE_URL with those in FILE, which is a
+Google Merchant feed (XML or TSV) or an Awin feed (CSV), plain or gzipped.
+
+Options:
+  --partner NAME            The shop's name as users see it. Spell it the same in every import.
+  --default-category SLUG   The category of products that no rule classifies, instead of "other".
+  --dry-run                 Print one JSON object per product and store nothing. Needs no database.`
+
 type importArguments struct {
 	options  catalog.Options
 	isDryRun bool
@@ -51,17 +61,22 @@ func importProducts(ctx context.Context, args []string, output io.Writer, status
 
 func parseImportArguments(args []string) (importArguments, error) {
 	var arguments importArguments
-	flags := flag.NewFlagSet("import-products [options] FILE", flag.ContinueOnError)
-	flags.StringVar(&arguments.options.Partner, "partner", "", "the shop's `name` as users see it (required)")
-	flags.StringVar(&arguments.options.DefaultCategory, "default-category", "", "the category `slug` for products that no rule classifies")
-	flags.BoolVar(&arguments.isDryRun, "dry-run", false, "print one JSON object per product instead of storing it")
-	if err := flags.Parse(args); err != nil {
+	flags := flag.NewFlagSet("import-products", flag.ContinueOnError)
+	flags.StringVar(&arguments.options.Partner, "partner", "", "")
+	flags.StringVar(&arguments.options.DefaultCategory, "default-category", "", "")
+	flags.BoolVar(&arguments.isDryRun, "dry-run", false, "")
+
+	filePaths, err := parseArguments(flags, args, importProductsUsage)
+	if err != nil {
 		return importArguments{}, err
 	}
-	if flags.NArg() != 1 {
-		return importArguments{}, fmt.Errorf("import-products takes one FILE after its options, received %q", flags.Args())
+	if len(filePaths) != 1 {
+		return importArguments{}, newUsageError(importProductsUsage, "import-products takes one FILE, received %q", filePaths)
 	}
-	arguments.filePath = flags.Arg(0)
+	if arguments.options.Partner == "" {
+		return importArguments{}, newUsageError(importProductsUsage, "--partner is required")
+	}
+	arguments.filePath = filePaths[0]
 	return arguments, nil
 }
 

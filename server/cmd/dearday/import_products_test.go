@@ -41,6 +41,16 @@ func TestImportDryRunPrintsProductsWithoutADatabase(t *testing.T) {
 	}`, stdout)
 }
 
+func TestImportAcceptsOptionsAfterTheFile(t *testing.T) {
+	t.Setenv("DATABASE_URL", "")
+	path := writeFeedFile(t, "1;Vase;https://shop.example/1;5")
+
+	_, stderr, err := captureImport(t, "--partner", "Laden", path, "--dry-run")
+
+	require.NoError(t, err)
+	assert.Contains(t, stderr, "dry run, nothing stored")
+}
+
 func TestImportReportsCountsByReason(t *testing.T) {
 	t.Setenv("DATABASE_URL", postgrestest.CreateDatabase(t))
 	path := writeFeedFile(t, "1;Vase;https://shop.example/1;5", "2;Vase;https://shop.example/2;1.299", "3;Vase;https://shop.example/3;2,500")
@@ -68,7 +78,8 @@ func TestImportNamesAnInvalidArgument(t *testing.T) {
 	path := writeFeedFile(t, "1;Vase;https://shop.example/1;5")
 	for expected, args := range map[string][]string{
 		"takes one FILE":                  {"--partner", "Laden"},
-		"partner must have 1 to 80":       {"--dry-run", path},
+		"partner must have 1 to 80":       {"--dry-run", "--partner", " ", path},
+		"--partner is required":           {"--dry-run", path},
 		`no colon, received "a:b"`:        {"--dry-run", "--partner", "a:b", path},
 		"default category must be one of": {"--dry-run", "--partner", "Laden", "--default-category", "cars", path},
 	} {

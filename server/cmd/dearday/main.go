@@ -12,7 +12,7 @@ import (
 	"syscall"
 )
 
-const usage = `Usage: dearday <command> [arguments]
+const mainUsage = `Usage: dearday <command> [arguments]
 
 Commands:
   serve             Apply migrations, serve the API and run the scheduled jobs.
@@ -21,19 +21,24 @@ Commands:
 
 Run "dearday <command> -h" for a command's arguments.`
 
+const (
+	exitSuccess    = 0
+	exitFailure    = 1
+	exitUsageError = 2
+)
+
 func main() {
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
+	// With the default handling restored, a second signal ends the process at once.
+	context.AfterFunc(ctx, stop)
+
 	err := runCommand(ctx, os.Args[1:], os.Stdout)
-	stop()
-	if err != nil && !errors.Is(err, flag.ErrHelp) {
-		fmt.Fprintln(os.Stderr, "dearday:", err)
-		os.Exit(1)
-	}
+	os.Exit(reportResult(err, os.Stdout, os.Stderr))
 }
 
 func runCommand(ctx context.Context, args []string, output io.Writer) error {
 	if len(args) == 0 {
-		return fmt.Errorf("a command is required\n\n%s", usage)
+		return newUsageError(mainUsage, "a command is required")
 	}
 	switch command, commandArgs := args[0], args[1:]; command {
 	case "serve":
@@ -43,20 +48,26 @@ func runCommand(ctx context.Context, args []string, output io.Writer) error {
 	case "list-feedback":
 		return runListFeedback(ctx, commandArgs, output)
 	case "help", "-h", "--help":
-		_, err := fmt.Fprintln(output, usage)
-		return err
+		return &usageError{cause: flag.ErrHelp, usage: mainUsage}
 	default:
-		return fmt.Errorf("unknown command %q\n\n%s", command, usage)
+		return newUsageError(mainUsage, "unknown command %q", command)
 	}
 }
 
-// parseFlagsOnly parses args for a command that takes no positional argument.
-func parseFlagsOnly(flags *flag.FlagSet, args []string) error {
-	if err := flags.Parse(args); err != nil {
-		return err
+// reportResult prints err, or the usage text that it requests, and returns the exit status.
+func reportResult(err error, output, errorOutput io.Writer) int {
+	usageErr, isUsageError := errors.AsType[*usageError](err)
+	switch {
+	case err == nil:
+		return exitSuccess
+	case !isUsageError:
+		fmt.Fprintln(errorOutput, "dearday:", err)
+		return exitFailure
+	case errors.Is(usageErr.cause, flag.ErrHelp):
+		fmt.Fprintln(output, usageErr.usage)
+		return exitSuccess
+	default:
+		fmt.Fprintln(errorOutput, "dearday:", err)
+		return exitUsageError
 	}
-	if flags.NArg() > 0 {
-		return fmt.Errorf("%s takes no positional argument, received %q", flags.Name(), flags.Arg(0))
-	}
-	return nil
 }

@@ -2,45 +2,36 @@ package main
 
 import (
 	"context"
-	"errors"
 	"flag"
-	"fmt"
 	"io"
-	"os"
-	"time"
 
 	"dearday/server/internal/app"
-	"dearday/server/internal/auth"
-	"dearday/server/internal/config"
-	"dearday/server/internal/email"
-	"dearday/server/internal/logging"
 )
 
 const serveUsage = `Usage: dearday serve
 
-Required environment variables: DATABASE_URL, JWT_SECRET, SMTP_URL, MAIL_FROM, PUBLIC_URL
-Optional environment variables: HTTP_ADDRESS, TRUSTED_PROXIES, LOG_LEVEL, IMAGE_ALLOW_LOOPBACK`
+Applies migrations, serves the API and runs the scheduled jobs.
+
+Required environment variables:
+  DATABASE_URL           PostgreSQL URL
+  JWT_SECRET             At least 32 random bytes, the same on every instance
+  SMTP_URL               smtp[s]://[user:password@]host[:port]
+  MAIL_FROM              The sender of every mail
+  PUBLIC_URL             The server's public address, for links in mail
+
+Optional environment variables:
+  HTTP_ADDRESS           The address to listen on (default 127.0.0.1:8080)
+  TRUSTED_PROXIES        Comma-separated CIDR prefixes whose X-Forwarded-For is used
+  LOG_LEVEL              info (default) or warn
+  IMAGE_ALLOW_LOOPBACK   true allows product images from loopback addresses`
 
 func runServe(ctx context.Context, args []string, output io.Writer) error {
-	flags := flag.NewFlagSet("serve", flag.ContinueOnError)
-	flags.Usage = func() { fmt.Fprintln(os.Stderr, serveUsage) }
-	if err := parseFlagsOnly(flags, args); err != nil {
+	if err := parseFlagsOnly(flag.NewFlagSet("serve", flag.ContinueOnError), args, serveUsage); err != nil {
 		return err
 	}
-	serverConfig, serverErr := config.Load()
-	mailConfig, mailErr := config.LoadMail()
-	if err := errors.Join(serverErr, mailErr); err != nil {
-		return err
-	}
-	sender, err := email.NewSMTPSender(mailConfig.SMTPURL, mailConfig.From)
+	dependencies, err := app.LoadDependencies(output)
 	if err != nil {
 		return err
 	}
-	return app.Run(ctx, app.Dependencies{
-		Config:       serverConfig,
-		Logger:       logging.NewLogger(output, serverConfig.LogLevel),
-		Sender:       sender,
-		GenerateCode: auth.GenerateRandomCode,
-		Now:          time.Now,
-	})
+	return app.Run(ctx, dependencies)
 }

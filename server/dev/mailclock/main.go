@@ -12,10 +12,6 @@ import (
 	"time"
 
 	"dearday/server/internal/app"
-	"dearday/server/internal/auth"
-	"dearday/server/internal/config"
-	"dearday/server/internal/email"
-	"dearday/server/internal/logging"
 	"dearday/server/internal/postgres"
 )
 
@@ -29,10 +25,11 @@ func main() {
 func runServer(ctx context.Context) error {
 	clock := &fakeClock{}
 	clock.setTime(time.Now())
-	dependencies, err := loadDependencies(clock)
+	dependencies, err := app.LoadDependencies(os.Stderr)
 	if err != nil {
 		return err
 	}
+	dependencies.Now = clock.getTime
 	pool, err := postgres.Open(ctx, dependencies.Config.DatabaseURL)
 	if err != nil {
 		return err
@@ -53,23 +50,4 @@ func runServer(ctx context.Context) error {
 	err = runJobsAtInstants(ctx, os.Stdin, os.Stdout, clock, server.Jobs)
 	stopServing()
 	return errors.Join(err, <-serveResult)
-}
-
-func loadDependencies(clock *fakeClock) (app.Dependencies, error) {
-	serverConfig, serverErr := config.Load()
-	mailConfig, mailErr := config.LoadMail()
-	if err := errors.Join(serverErr, mailErr); err != nil {
-		return app.Dependencies{}, err
-	}
-	sender, err := email.NewSMTPSender(mailConfig.SMTPURL, mailConfig.From)
-	if err != nil {
-		return app.Dependencies{}, err
-	}
-	return app.Dependencies{
-		Config:       serverConfig,
-		Logger:       logging.NewLogger(os.Stderr, serverConfig.LogLevel),
-		Sender:       sender,
-		GenerateCode: auth.GenerateRandomCode,
-		Now:          clock.getTime,
-	}, nil
 }

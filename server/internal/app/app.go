@@ -4,31 +4,18 @@ package app
 
 import (
 	"context"
-	"log/slog"
 	"net/http"
-	"time"
 
 	"github.com/jackc/pgx/v5/pgxpool"
 
 	"dearday/server/internal/account"
 	"dearday/server/internal/auth"
-	"dearday/server/internal/config"
 	"dearday/server/internal/datasync"
-	"dearday/server/internal/email"
 	"dearday/server/internal/feedback"
 	"dearday/server/internal/httpapi"
 	"dearday/server/internal/live"
 	"dearday/server/internal/postgres"
 )
-
-// Dependencies holds the configuration and the external effects. All fields are required.
-type Dependencies struct {
-	Config       config.Config
-	Logger       *slog.Logger
-	Sender       email.Sender
-	GenerateCode auth.CodeGenerator
-	Now          func() time.Time
-}
 
 // App is one server instance.
 type App struct {
@@ -79,9 +66,7 @@ func New(ctx context.Context, dependencies Dependencies, pool *pgxpool.Pool) (*A
 	if server.ProductHandlers, err = a.setUpProducts(ctx); err != nil {
 		return nil, err
 	}
-	if server.ReminderHandlers, err = a.setUpReminders(ctx); err != nil {
-		return nil, err
-	}
+	server.ReminderHandlers = a.setUpReminders()
 	if a.handler, err = httpapi.NewHandler(server); err != nil {
 		return nil, err
 	}

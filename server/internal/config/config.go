@@ -7,8 +7,6 @@ import (
 	"net/netip"
 	"net/url"
 	"strings"
-
-	"github.com/caarlos0/env/v11"
 )
 
 const minJWTSecretLength = 32
@@ -38,7 +36,7 @@ type Mail struct {
 
 // Load reads and validates Config.
 func Load() (Config, error) {
-	config, err := env.ParseAs[Config]()
+	config, err := parseEnvironment[Config]()
 	if err != nil {
 		return Config{}, err
 	}
@@ -55,12 +53,12 @@ func Load() (Config, error) {
 
 // LoadDatabase reads Database.
 func LoadDatabase() (Database, error) {
-	return env.ParseAs[Database]()
+	return parseEnvironment[Database]()
 }
 
 // LoadMail reads Mail.
 func LoadMail() (Mail, error) {
-	return env.ParseAs[Mail]()
+	return parseEnvironment[Mail]()
 }
 
 // Networks is a list of IP networks.

@@ -53,6 +53,7 @@ func TestLoadNamesTheCauseOfAnInvalidValue(t *testing.T) {
 		{"DATABASE_URL", "", `"DATABASE_URL" should not be empty`},
 		{"JWT_SECRET", strings.Repeat("s", 31), "JWT_SECRET must have at least 32 bytes, received 31"},
 		{"PUBLIC_URL", "api.example.com", "PUBLIC_URL must be an http:// or https:// URL"},
+		{"LOG_LEVEL", "loud", "parse LOG_LEVEL"},
 		{"TRUSTED_PROXIES", "proxy", `expected a CIDR prefix such as 10.0.0.1/32, received "proxy"`},
 	} {
 		t.Run(testCase.variable, func(t *testing.T) {
