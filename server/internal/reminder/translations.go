@@ -94,7 +94,7 @@ var german = translation{
 	},
 	hint: "Deine Notizen und Geschenkideen findest du in der App.",
 	footers: map[api.EmailReminderMode]string{
-		api.EmailReminderModeWhenInactive: "Wir schreiben dir, wenn dein Handy dich vielleicht nicht erinnert. Öffne Dearday und erlaube Benachrichtigungen, dann übernimmt es wieder.",
+		api.EmailReminderModeWhenInactive: "Wir schreiben dir, wenn dein Handy dich vielleicht nicht erinnert. Öffne Dearday und erlaube Mitteilungen, dann übernimmt es wieder.",
 		api.EmailReminderModeAlways:       "Du möchtest deine Erinnerungen immer auch per E-Mail bekommen. Das kannst du in den Einstellungen der App ändern.",
 	},
 	unsubscribeLabel: "E-Mails abbestellen",
@@ -111,6 +111,6 @@ var german = translation{
 	confirmationHeading: "Keine Erinnerungen mehr per E-Mail?",
 	confirmationText:    "Dann erinnert dich nur noch dein Handy. Bleibt die App lange geschlossen, könntest du einen Anlass verpassen.",
 	unsubscribedHeading: "E-Mails abbestellt",
-	unsubscribedText:    "Wir schicken dir keine Erinnerungen mehr per E-Mail. Deine Kontakte und die Benachrichtigungen auf deinem Handy bleiben, wie sie sind.",
+	unsubscribedText:    "Wir schicken dir keine Erinnerungen mehr per E-Mail. Deine Kontakte und die Mitteilungen auf deinem Handy bleiben, wie sie sind.",
 	resubscribeHint:     "In den Einstellungen der App kannst du die E-Mails jederzeit wieder einschalten.",
 }
