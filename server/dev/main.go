@@ -44,5 +44,5 @@ func runServer() error {
 		Sender:       terminalSender{output: os.Stdout},
 		GenerateCode: generateCode,
 		Now:          time.Now,
-	}, allowCrossOriginRequests)
+	}, allowPreviewOrigin)
 }

@@ -2,7 +2,6 @@ package main
 
 import (
 	"net/http"
-	"net/http/httptest"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -44,16 +43,4 @@ func TestFixedCodeRequiresADomain(t *testing.T) {
 	_, err := newCodeGenerator("481203", "")
 
 	assert.ErrorContains(t, err, "--fixed-code-domain")
-}
-
-func TestPreflightAllowsTheAuthorizationHeaderFromAnyOrigin(t *testing.T) {
-	request := httptest.NewRequest(http.MethodOptions, "/sync", nil)
-	request.Header.Set("Access-Control-Request-Headers", "authorization")
-	response := httptest.NewRecorder()
-
-	allowCrossOriginRequests(http.NotFoundHandler()).ServeHTTP(response, request)
-
-	assert.Equal(t, http.StatusNoContent, response.Code)
-	assert.Equal(t, "*", response.Header().Get("Access-Control-Allow-Origin"))
-	assert.Equal(t, "authorization", response.Header().Get("Access-Control-Allow-Headers"))
 }
