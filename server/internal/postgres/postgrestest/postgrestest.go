@@ -5,14 +5,10 @@
 package postgrestest
 
 import (
-	"cmp"
 	"context"
 	"crypto/rand"
 	"errors"
-	"fmt"
 	"log"
-	"net/url"
-	"os"
 	"strings"
 	"sync"
 	"testing"
@@ -24,10 +20,13 @@ import (
 	"dearday/server/internal/postgres"
 )
 
-// These two keep parallel packages below PostgreSQL's default of 100 connections.
+// These limits keep the tests below PostgreSQL's default of 100 connections on any number of cores.
+// A test runs at most two instances, each with a pool and a listener: 2 × 3 × 2 × (4 + 1) = 60.
+// Each package adds one connection, for its slot.
 const (
+	maxConcurrentPackages  = 2
+	maxConcurrentDatabases = 3
 	poolSize               = "4"
-	maxConcurrentDatabases = 4
 )
 
 var (
@@ -35,6 +34,8 @@ var (
 	createTemplateOnce = sync.OnceValue(createTemplate)
 	templateName       string
 	hasTemplate        bool
+	// slotConnection holds the package's slot from the creation of the template.
+	slotConnection *pgx.Conn
 )
 
 // RunTests runs the package's tests and then drops the template that their databases were copied from.
@@ -44,7 +45,7 @@ func RunTests(m *testing.M) {
 	if !hasTemplate {
 		return
 	}
-	if err := dropDatabase(templateName); err != nil {
+	if err := errors.Join(dropDatabase(templateName), slotConnection.Close(context.Background())); err != nil {
 		log.Fatalf("drop template database: %v", err)
 	}
 }
@@ -83,7 +84,10 @@ func OpenPool(tb testing.TB, databaseURL string) *pgxpool.Pool {
 	return pool
 }
 
-func createTemplate() error {
+func createTemplate() (err error) {
+	if slotConnection, err = acquirePackageSlot(context.Background()); err != nil {
+		return err
+	}
 	if err := executeOnServer("CREATE DATABASE " + templateName + " TEMPLATE template0 ENCODING 'UTF8'"); err != nil {
 		return err
 	}
@@ -99,40 +103,6 @@ func createTemplate() error {
 	}
 	pool.Close()
 	return nil
-}
-
-func dropDatabase(name string) error {
-	return executeOnServer("DROP DATABASE " + name + " WITH (FORCE)")
-}
-
-func executeOnServer(statement string) error {
-	ctx := context.Background()
-	databaseURL, err := buildDatabaseURL("postgres")
-	if err != nil {
-		return err
-	}
-	poolConfig, err := pgxpool.ParseConfig(databaseURL)
-	if err != nil {
-		return err
-	}
-	connection, err := pgx.ConnectConfig(ctx, poolConfig.ConnConfig)
-	if err != nil {
-		return fmt.Errorf("tests require the PostgreSQL server at DATABASE_URL: %w", err)
-	}
-	_, err = connection.Exec(ctx, statement)
-	return errors.Join(err, connection.Close(ctx))
-}
-
-func buildDatabaseURL(name string) (string, error) {
-	databaseURL, err := url.Parse(cmp.Or(os.Getenv("DATABASE_URL"), "postgres:///postgres"))
-	if err != nil {
-		return "", fmt.Errorf("parse DATABASE_URL: %w", err)
-	}
-	query := databaseURL.Query()
-	query.Set("pool_max_conns", poolSize)
-	databaseURL.RawQuery = query.Encode()
-	databaseURL.Path = "/" + name
-	return databaseURL.String(), nil
 }
 
 func generateDatabaseName() string {
