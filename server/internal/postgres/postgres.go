@@ -7,18 +7,12 @@ package postgres
 import (
 	"cmp"
 	"context"
-	"embed"
-	"errors"
 	"fmt"
 	"strings"
 	"time"
 
-	"github.com/golang-migrate/migrate/v4"
-	migratepgx "github.com/golang-migrate/migrate/v4/database/pgx/v5"
-	"github.com/golang-migrate/migrate/v4/source/iofs"
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgxpool"
-	"github.com/jackc/pgx/v5/stdlib"
 
 	"dearday/server/internal/postgres/db"
 )
@@ -27,9 +21,6 @@ const (
 	defaultPoolSize       = 20
 	defaultConnectTimeout = 10 * time.Second
 )
-
-//go:embed migrations/*.sql
-var migrationFiles embed.FS
 
 // Open connects to databaseURL and applies pending migrations.
 func Open(ctx context.Context, databaseURL string) (*pgxpool.Pool, error) {
@@ -61,27 +52,6 @@ func NewPool(ctx context.Context, databaseURL string) (*pgxpool.Pool, error) {
 	poolConfig.ConnConfig.ConnectTimeout = cmp.Or(poolConfig.ConnConfig.ConnectTimeout, defaultConnectTimeout)
 	poolConfig.AfterConnect = registerCodecs
 	return pgxpool.NewWithConfig(ctx, poolConfig)
-}
-
-func applyMigrations(pool *pgxpool.Pool) (err error) {
-	source, err := iofs.New(migrationFiles, "migrations")
-	if err != nil {
-		return err
-	}
-	driver, err := migratepgx.WithInstance(stdlib.OpenDB(*pool.Config().ConnConfig), &migratepgx.Config{})
-	if err != nil {
-		return err
-	}
-	defer func() { err = errors.Join(err, driver.Close()) }()
-
-	migrator, err := migrate.NewWithInstance("iofs", source, "pgx5", driver)
-	if err != nil {
-		return err
-	}
-	if err := migrator.Up(); !errors.Is(err, migrate.ErrNoChange) {
-		return err
-	}
-	return nil
 }
 
 // When an instance freezes or loses power, its connections stay open. Without the timeout, its

@@ -53,5 +53,6 @@ CREATE TABLE feedback (
     body        text NOT NULL,
     diagnostics jsonb,
     created_at  timestamptz NOT NULL,
-    PRIMARY KEY (user_id, id)
+    PRIMARY KEY (user_id, id),
+    CHECK (char_length(body) BETWEEN 1 AND 2000)
 );

@@ -1,3 +1,6 @@
+-- A failed CHECK aborts a whole batch, so package datasync validates each change first. The
+-- constraints keep any other writer from storing a record that phones cannot read.
+
 CREATE TABLE settings (
     user_id              uuid PRIMARY KEY REFERENCES users ON DELETE CASCADE,
     display_name         text NOT NULL DEFAULT '',
@@ -9,7 +12,11 @@ CREATE TABLE settings (
     onboarding_completed boolean NOT NULL DEFAULT false,
     -- The epoch makes any settings held by a phone newer than the initial record.
     updated_at           timestamptz NOT NULL DEFAULT 'epoch',
-    revision             bigint NOT NULL DEFAULT 1
+    revision             bigint NOT NULL DEFAULT 1,
+    CHECK (reminder_time ~ '^([01][0-9]|2[0-3]):[0-5][0-9]$'),
+    CHECK (default_lead_days BETWEEN 0 AND 60),
+    CHECK (locale IN ('de', 'en')),
+    CHECK (email_reminders IN ('when_inactive', 'always', 'never'))
 );
 
 CREATE TABLE contacts (
@@ -30,7 +37,12 @@ CREATE TABLE contacts (
     created_at          timestamptz NOT NULL,
     updated_at          timestamptz NOT NULL,
     revision            bigint NOT NULL,
-    PRIMARY KEY (user_id, id)
+    PRIMARY KEY (user_id, id),
+    CHECK (char_length(name) BETWEEN 1 AND 80),
+    CHECK (relation IN ('parent', 'sibling', 'child', 'partner', 'grandparent', 'friend', 'colleague', 'other')),
+    CHECK (birth_day BETWEEN 1 AND 31),
+    CHECK (birth_month BETWEEN 1 AND 12),
+    CHECK (call_frequency_days IN (7, 14, 30, 90))
 );
 CREATE INDEX ON contacts (user_id, revision);
 
@@ -47,7 +59,9 @@ CREATE TABLE occasions (
     updated_at     timestamptz NOT NULL,
     revision       bigint NOT NULL,
     PRIMARY KEY (user_id, id),
-    FOREIGN KEY (user_id, contact_id) REFERENCES contacts ON DELETE CASCADE
+    FOREIGN KEY (user_id, contact_id) REFERENCES contacts ON DELETE CASCADE,
+    CHECK (kind IN ('birthday', 'anniversary', 'name_day', 'other')),
+    CHECK (lead_days BETWEEN 0 AND 60)
 );
 CREATE INDEX ON occasions (user_id, revision);
 CREATE INDEX ON occasions (contact_id);
@@ -61,7 +75,8 @@ CREATE TABLE notes (
     updated_at timestamptz NOT NULL,
     revision   bigint NOT NULL,
     PRIMARY KEY (user_id, id),
-    FOREIGN KEY (user_id, contact_id) REFERENCES contacts ON DELETE CASCADE
+    FOREIGN KEY (user_id, contact_id) REFERENCES contacts ON DELETE CASCADE,
+    CHECK (char_length(body) BETWEEN 1 AND 2000)
 );
 CREATE INDEX ON notes (user_id, revision);
 CREATE INDEX ON notes (contact_id);
@@ -82,7 +97,8 @@ CREATE TABLE gifts (
     updated_at      timestamptz NOT NULL,
     revision        bigint NOT NULL,
     PRIMARY KEY (user_id, id),
-    FOREIGN KEY (user_id, contact_id) REFERENCES contacts ON DELETE CASCADE
+    FOREIGN KEY (user_id, contact_id) REFERENCES contacts ON DELETE CASCADE,
+    CHECK (status IN ('idea', 'ordered', 'given'))
 );
 CREATE INDEX ON gifts (user_id, revision);
 CREATE INDEX ON gifts (contact_id);
@@ -96,7 +112,8 @@ CREATE TABLE reminder_overrides (
     updated_at    timestamptz NOT NULL,
     revision      bigint NOT NULL,
     PRIMARY KEY (user_id, id),
-    FOREIGN KEY (user_id, contact_id) REFERENCES contacts ON DELETE CASCADE
+    FOREIGN KEY (user_id, contact_id) REFERENCES contacts ON DELETE CASCADE,
+    CHECK (status IN ('done', 'snoozed'))
 );
 CREATE INDEX ON reminder_overrides (user_id, revision);
 CREATE INDEX ON reminder_overrides (contact_id);
@@ -107,6 +124,7 @@ CREATE TABLE tombstones (
     record_type text NOT NULL,
     updated_at  timestamptz NOT NULL,
     revision    bigint NOT NULL,
-    PRIMARY KEY (user_id, id, record_type)
+    PRIMARY KEY (user_id, id, record_type),
+    CHECK (record_type IN ('contact', 'occasion', 'note', 'gift', 'reminder_override'))
 );
 CREATE INDEX ON tombstones (user_id, revision);

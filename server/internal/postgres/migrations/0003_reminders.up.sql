@@ -18,7 +18,9 @@ CREATE TABLE reminders (
     local_date date NOT NULL,
     text       text NOT NULL,
     PRIMARY KEY (user_id, id),
-    FOREIGN KEY (user_id, contact_id) REFERENCES contacts ON DELETE CASCADE
+    FOREIGN KEY (user_id, contact_id) REFERENCES contacts ON DELETE CASCADE,
+    CHECK (type IN ('occasion', 'gift_search', 'call')),
+    CHECK (status IN ('scheduled', 'sent', 'done', 'snoozed', 'cancelled'))
 );
 CREATE INDEX ON reminders (contact_id);
 CREATE INDEX ON reminders (user_id, local_date);
