@@ -1,7 +1,7 @@
 import { act, screen } from "@testing-library/react-native";
 import type { Contact, Records } from "@/logic/records";
 import { createRawApiClient, requireSuccess } from "../support/api-client";
-import { openDrawerEntry, pressButton } from "./phone-actions";
+import { enterText, openDrawerEntry, pressButton } from "./phone-actions";
 import { renderApp, USER_EMAIL } from "./render-app";
 
 /** Renders the app on Contact detail. `contact` is the account's only one. */
@@ -10,6 +10,14 @@ export async function renderContactDetail(contact: Contact, records: Partial<Rec
   await openDrawerEntry("Contacts");
   await pressButton(new RegExp(`^${contact.name},`));
   await screen.findByRole("heading", { name: contact.name });
+  return app;
+}
+
+/** Renders the app on the form of an account's first contact, with `name` entered. */
+export async function renderNewContact(name = "Anna Berger") {
+  const app = await renderApp();
+  await pressButton("Add contact");
+  await enterText("Name", name);
   return app;
 }
 

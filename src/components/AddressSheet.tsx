@@ -4,7 +4,8 @@ import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useIsNarrowLayout } from "@/hooks/use-is-narrow-layout";
-import { EMPTY_ADDRESS } from "@/logic/addresses";
+import { useUnsavedText } from "@/hooks/use-unsaved-text";
+import { EMPTY_ADDRESS, getAddressLines } from "@/logic/addresses";
 import type { Address } from "@/logic/records";
 import { addressSchema } from "@/logic/text-schemas";
 import { SPACE } from "@/theme/metrics";
@@ -29,17 +30,19 @@ export function AddressSheet({
 }: AddressSheetProps): ReactNode {
   const { t } = useTranslation();
   const isNarrow = useIsNarrowLayout();
-  const { control, formState, handleSubmit, setFocus } = useForm({
+  const { control, formState, handleSubmit, setFocus, watch } = useForm({
     resolver: zodResolver(addressSchema),
     defaultValues: address ?? EMPTY_ADDRESS,
   });
+  useUnsavedText(getAddressLines(watch()).join("\n"), isOpen && formState.isDirty);
 
   function saveAddress(nextAddress: Address | null): void {
     onClose();
     onSave(nextAddress);
   }
 
-  const submitForm = handleSubmit(saveAddress);
+  // Saving an unchanged address would overwrite an edit from another phone.
+  const submitForm = formState.isDirty ? handleSubmit(saveAddress) : onClose;
   const fieldProps = {
     control,
     autoCapitalize: "words",

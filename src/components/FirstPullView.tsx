@@ -5,7 +5,7 @@ import { useSyncStatus } from "@/hooks/use-sync-status";
 import { Button } from "./ui/Button";
 import { StatusView } from "./ui/StatusView";
 
-/** Shows `skeleton` while the account's records are on their way, or why they cannot arrive. */
+/** Shows `skeleton` during the account's first pull, or the cause of its failure with a retry. */
 export function FirstPullView({ skeleton }: { skeleton: ReactNode }): ReactNode {
   const { t } = useTranslation();
   const { status, syncNow } = useSyncStatus();
@@ -15,8 +15,8 @@ export function FirstPullView({ skeleton }: { skeleton: ReactNode }): ReactNode 
   return (
     <StatusView
       icon="cloud-offline"
-      title={t("today.firstSync.title")}
-      message={t(`today.firstSync.${status}`)}
+      title={t("today.firstPull.title")}
+      message={t(`today.firstPull.${status}`)}
     >
       <Button
         label={t("common.retry")}

@@ -25,6 +25,7 @@ interface LeadDaysInputProps {
 
 export function LeadDaysInput({ leadDays, onChange }: LeadDaysInputProps): ReactNode {
   const { t } = useTranslation();
+  const valueText = formatLeadDays(t, leadDays);
   return (
     <View style={styles.container}>
       <InputFrame>
@@ -32,16 +33,18 @@ export function LeadDaysInput({ leadDays, onChange }: LeadDaysInputProps): React
           icon="remove"
           color="link"
           label={t("common.leadDays.decrease")}
+          accessibilityValue={{ text: valueText }}
           disabled={leadDays <= 0}
           onPress={() => onChange(leadDays - 1)}
         />
-        <ThemedText align="center" aria-live="polite" style={styles.value}>
-          {formatLeadDays(t, leadDays)}
+        <ThemedText align="center" style={styles.value}>
+          {valueText}
         </ThemedText>
         <IconButton
           icon="add"
           color="link"
           label={t("common.leadDays.increase")}
+          accessibilityValue={{ text: valueText }}
           disabled={leadDays >= MAX_LEAD_DAYS}
           onPress={() => onChange(leadDays + 1)}
         />

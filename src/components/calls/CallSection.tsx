@@ -57,7 +57,7 @@ export function CallSection({ contact }: { contact: Contact }): ReactNode {
           />
         )}
         {(cycle || contact.last_called_at !== null) && <LastCallRow contact={contact} />}
-        {contact.phone !== null && <PhoneRow contact={contact} />}
+        {(!isPaused || contact.phone !== null) && <PhoneRow contact={contact} />}
       </CardList>
       <ChoiceSheet
         isOpen={frequencySheet.isOpen}

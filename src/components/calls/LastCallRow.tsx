@@ -1,7 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { CalendarDateSheet } from "@/components/CalendarDateSheet";
-import { Icon } from "@/components/ui/Icon";
 import { ListRow } from "@/components/ui/ListRow";
 import { useFormats } from "@/hooks/use-formats";
 import { useSaveEdits } from "@/hooks/use-save-edits";
@@ -10,7 +9,6 @@ import { useToday } from "@/hooks/use-today";
 import { addDays, getYear } from "@/logic/dates";
 import { buildLogCallEdits } from "@/logic/edits";
 import type { Contact } from "@/logic/records";
-import { ICON_SIZE } from "@/theme/metrics";
 
 /** Shows the date of the last call and lets the user correct it. */
 export function LastCallRow({ contact }: { contact: Contact }): ReactNode {
@@ -45,7 +43,6 @@ export function LastCallRow({ contact }: { contact: Contact }): ReactNode {
         icon="time-outline"
         title={title}
         aria-label={`${title}. ${t("calls.lastCall.change")}`}
-        accessory={<Icon name="pencil" size={ICON_SIZE.small} color="textSecondary" />}
         onPress={() => dateSheet.openSheet()}
       />
       <CalendarDateSheet

@@ -1,7 +1,8 @@
 import { buildContact } from "@dev/builders";
+import { renderContactDetail } from "@dev/testing/contact-actions";
 import {
+  enterText,
   goBack,
-  openDrawerEntry,
   pickDateTime,
   pressButton,
   setAppState,
@@ -18,12 +19,8 @@ const anna = buildContact({
 const PROMPT_TITLE = "Did you reach Anna?";
 
 describe("CallSection", () => {
-  async function openContact(fields = {}) {
-    const app = await renderApp({ records: { contacts: [{ ...anna, ...fields }] } });
-    await openDrawerEntry("Contacts");
-    await pressButton(/^Anna Berger/);
-    await screen.findByRole("heading", { name: "Calls" });
-    return app;
+  function openContact(fields = {}) {
+    return renderContactDetail({ ...anna, ...fields });
   }
 
   it.each([
@@ -52,6 +49,16 @@ describe("CallSection", () => {
     await user.press(screen.getByRole("radio", { name: "Monthly" }));
 
     await waitFor(() => expect(getStored().contacts[0].call_frequency_days).toBe(30));
+  });
+
+  it("offers Call once a phone number is added", async () => {
+    await openContact({ phone: null });
+    await pressButton(/^Add a phone number/);
+    await enterText("Number", "0171 3920021");
+
+    await pressButton("Save");
+
+    expect(await screen.findByRole("button", { name: "Call Anna Berger" })).toBeVisible();
   });
 
   it("says that a paused contact has no call reminders", async () => {

@@ -5,7 +5,8 @@ export const contacts: Translations["contacts"] = {
   count_other: "{{formattedCount}} Personen",
   paused: "Pausiert",
   search: {
-    label: "Name oder Notiz",
+    label: "Name oder Notiz suchen",
+    shortLabel: "Suchen",
     nameMatches: "Namen",
     noteMatches: "In Notizen",
     noMatchTitle: "Niemanden gefunden",
@@ -22,7 +23,7 @@ export const contacts: Translations["contacts"] = {
     notes_other: "{{count}} Notizen",
     gifts_one: "{{count}} Geschenk oder Idee",
     gifts_other: "{{count}} Geschenke und Ideen",
-    pauseInstead: "Alles behalten und Erinnerungen pausieren",
+    pauseInstead: "Nur Erinnerungen pausieren",
     confirm: "Kontakt löschen",
     done: "{{name}} wurde gelöscht",
   },
@@ -30,5 +31,11 @@ export const contacts: Translations["contacts"] = {
     title: "Dieser Kontakt wurde gelöscht",
     message: "Er wurde aus deinem Konto entfernt, vielleicht auf einem anderen Handy.",
     showContacts: "Zu den Kontakten",
+  },
+  unsavedText: {
+    title: "Deine Eingabe wurde nicht gespeichert",
+    copy: "Text kopieren",
+    copied: "Text kopiert",
+    copyFailed: "Der Text ließ sich nicht kopieren",
   },
 };

@@ -8,10 +8,10 @@ export const today: Translations["today"] = {
     later: "Danach",
   },
   occasion: {
-    turnsAge: "{{title}} · wird\u00A0{{age}}",
-    turnedAge: "{{title}} · wurde\u00A0{{age}}",
-    years_one: "{{title}} · {{count}}\u00A0Jahr",
-    years_other: "{{title}} · {{count}}\u00A0Jahre",
+    turnsAge: "{{title}}\u00A0· wird\u00A0{{age}}",
+    turnedAge: "{{title}}\u00A0· wurde\u00A0{{age}}",
+    years_one: "{{title}}\u00A0· {{count}}\u00A0Jahr",
+    years_other: "{{title}}\u00A0· {{count}}\u00A0Jahre",
     milestone: "Meilenstein",
   },
   countdown: {
@@ -27,7 +27,8 @@ export const today: Translations["today"] = {
     isToday: "Heute ist es so weit!",
     giftOrdered: "Geschenk bestellt: {{title}}",
     giftGiven: "Schon verschenkt: {{title}}",
-    findAnotherGift: "Noch ein Geschenk finden",
+    findGift: "Geschenk finden",
+    findAnotherGift: "Weitere Ideen finden",
     markDone: "Als erledigt markieren",
   },
   reminder: {
@@ -41,7 +42,7 @@ export const today: Translations["today"] = {
   actions: {
     calledToday: "Angerufen",
     snooze: "Später",
-    findGift: "Geschenk finden",
+    findGift: "Ideen finden",
     done: "Erledigt",
   },
   snooze: {
@@ -54,25 +55,25 @@ export const today: Translations["today"] = {
   permission: {
     title: { denied: "Mitteilungen sind aus", undetermined: "Lass dich rechtzeitig erinnern" },
     cannotAlert: {
-      denied: "Dieses Handy kann sich nicht melden.",
-      undetermined: "Dieses Handy kann sich noch nicht melden.",
+      denied: "Dieses Handy kann dich nicht erinnern.",
+      undetermined: "Dieses Handy kann dich noch nicht erinnern.",
     },
     email: {
       when_inactive:
-        "Deine Erinnerungen stehen weiter hier und kommen um {{time}} Uhr per E-Mail, wenn dich kein anderes Handy erinnert.",
-      always: "Deine Erinnerungen stehen weiter hier und kommen um {{time}} Uhr per E-Mail.",
-      never: "Auch E-Mails sind aus, deine Erinnerungen stehen also nur hier.",
+        "Was ansteht, siehst du hier. Meldet sich kein anderes Handy, kommt um {{time}}\u00A0Uhr eine E-Mail.",
+      always: "Was ansteht, erfährst du hier und um {{time}}\u00A0Uhr per E-Mail.",
+      never: "Auch E-Mails sind aus. Was ansteht, siehst du also nur hier.",
     },
     allow: "Mitteilungen einschalten",
   },
   empty: {
-    title: "Nichts in den nächsten 30 Tagen",
+    title: "Nichts in den nächsten 30\u00A0Tagen",
     message: "Genieß die Ruhe. Was als Nächstes ansteht, siehst du rechtzeitig hier.",
-    withoutOccasions:
-      "Trag bei einem Kontakt einen Geburtstag oder eine Anruferinnerung ein, dann siehst du hier, was ansteht.",
+    withoutReminders:
+      "Trag bei einem Kontakt einen Geburtstag oder eine Anruf-Erinnerung ein, dann siehst du hier, was ansteht.",
     openContacts: "Kontakte öffnen",
   },
-  firstSync: {
+  firstPull: {
     title: "Deine Kontakte sind noch nicht geladen",
     offline: "Sie erscheinen, sobald dieses Handy wieder online ist.",
     failed: "Dearday ist gerade nicht erreichbar. Es geht nichts verloren.",

@@ -29,6 +29,7 @@ export const calls = {
     question: "When did you last talk?",
     saved: "Last call set to {{date}}",
   },
+  phone: { add: "Add a phone number", removed: "Phone number removed" },
   logged: "Call with {{name}} noted",
   prompt: {
     title: "Did you reach {{name}}?",

@@ -4,6 +4,7 @@ export const contacts = {
   paused: "Paused",
   search: {
     label: "Search names and notes",
+    shortLabel: "Search",
     nameMatches: "Names",
     noteMatches: "In notes",
     noMatchTitle: "Nobody found",
@@ -28,5 +29,11 @@ export const contacts = {
     title: "This contact was deleted",
     message: "It was removed from your account, perhaps on another phone.",
     showContacts: "Show contacts",
+  },
+  unsavedText: {
+    title: "What you typed wasn’t saved",
+    copy: "Copy text",
+    copied: "Text copied",
+    copyFailed: "Couldn’t copy the text",
   },
 };

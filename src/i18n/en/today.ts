@@ -6,10 +6,10 @@ export const today = {
     later: "Later",
   },
   occasion: {
-    turnsAge: "{{title}} · turns\u00A0{{age}}",
-    turnedAge: "{{title}} · turned\u00A0{{age}}",
-    years_one: "{{title}} · {{count}}\u00A0year",
-    years_other: "{{title}} · {{count}}\u00A0years",
+    turnsAge: "{{title}}\u00A0· turns\u00A0{{age}}",
+    turnedAge: "{{title}}\u00A0· turned\u00A0{{age}}",
+    years_one: "{{title}}\u00A0· {{count}}\u00A0year",
+    years_other: "{{title}}\u00A0· {{count}}\u00A0years",
     milestone: "Milestone",
   },
   countdown: {
@@ -25,6 +25,7 @@ export const today = {
     isToday: "Today’s the day!",
     giftOrdered: "Gift ordered: {{title}}",
     giftGiven: "Gift given: {{title}}",
+    findGift: "Find gift",
     findAnotherGift: "Find another gift",
     markDone: "Mark as done",
   },
@@ -66,10 +67,10 @@ export const today = {
   empty: {
     title: "Nothing in the next 30 days",
     message: "Enjoy the quiet. Whatever comes next will show up here in good time.",
-    withoutOccasions: "Add a birthday or a call reminder to a contact, and it will show up here.",
+    withoutReminders: "Add a birthday or a call reminder to a contact, and it will show up here.",
     openContacts: "Open contacts",
   },
-  firstSync: {
+  firstPull: {
     title: "Couldn’t load your people",
     offline: "They’ll appear as soon as this phone is online again.",
     failed: "Dearday can’t be reached right now. Nothing is lost.",

@@ -1,7 +1,7 @@
 import { buildContact, buildNote } from "@dev/builders";
 import { editOnAnotherPhone, renderContactDetail } from "@dev/testing/contact-actions";
 import { enterText, goBack, pressButton } from "@dev/testing/phone-actions";
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 import { buildDeleteEdits } from "@/logic/edits";
 
 const anna = buildContact({
@@ -60,6 +60,18 @@ describe("the contact", () => {
     await waitFor(() => expect(getStored().contacts).toMatchObject([{ address: { city: "Ulm" } }]));
   });
 
+  it("keeps another phone's address when the sheet is saved unchanged", async () => {
+    const app = await renderContactDetail(anna);
+    await pressButton(/^Delivery address/);
+    const address = { ...anna.address, city: "Ulm" };
+    await editOnAnotherPhone(app, { type: "contact", record: { ...anna, address } });
+    await screen.findByText(/Ulm$/, { includeHiddenElements: true });
+
+    await pressButton("Save");
+
+    expect(await screen.findByText("Lindenweg 4, 79098 Ulm")).toBeVisible();
+  });
+
   it("returns to the list after being deleted", async () => {
     await renderContactDetail(anna);
     await pressButton("Delete contact");
@@ -68,14 +80,57 @@ describe("the contact", () => {
 
     expect(await screen.findByRole("heading", { name: "No contacts yet" })).toBeVisible();
   });
+});
 
-  it("leads to the list after another phone has deleted it", async () => {
+describe("a deletion on another phone", () => {
+  const [deletion] = buildDeleteEdits("contact", anna.id);
+
+  it("leads to the list", async () => {
     const app = await renderContactDetail(anna);
-    await editOnAnotherPhone(app, ...buildDeleteEdits("contact", anna.id));
+    await editOnAnotherPhone(app, deletion);
 
     await pressButton("Show contacts");
 
     expect(await screen.findByRole("heading", { name: "Contacts" })).toBeVisible();
+  });
+
+  it.each([
+    ["Note", "Add note"],
+    ["Title", "Add occasion"],
+    ["Street and number", /^Delivery address/],
+  ])("keeps the unsaved text of the field %s on the screen", async (label, buttonName) => {
+    const app = await renderContactDetail(anna);
+    await pressButton(buttonName);
+    await enterText(label, "Tango 12");
+
+    await editOnAnotherPhone(app, deletion);
+
+    expect(await screen.findByText(/^Tango 12/)).toBeVisible();
+  });
+
+  it("offers to copy the unsaved text", async () => {
+    const app = await renderContactDetail(anna);
+    await pressButton("Add note");
+    await enterText("Note", "Loves tango");
+    await editOnAnotherPhone(app, deletion);
+    await screen.findByText("This contact was deleted");
+
+    await pressButton("Copy text");
+
+    expect(app.services.clipboard.copyText).toHaveBeenCalledWith("Loves tango");
+  });
+
+  it("does not show text that the user has discarded", async () => {
+    const app = await renderContactDetail(anna);
+    await pressButton("Add note");
+    await enterText("Note", "Loves tango");
+    await goBack();
+    await pressButton("Discard");
+
+    await editOnAnotherPhone(app, deletion);
+
+    await screen.findByText("This contact was deleted");
+    expect(screen.queryByText("Loves tango")).not.toBeOnTheScreen();
   });
 });
 
@@ -128,88 +183,5 @@ describe("pausing reminders", () => {
     await pressButton("Resume reminders");
 
     expect(await screen.findByText("Turns 36 in 22 days")).toBeVisible();
-  });
-});
-
-describe("notes", () => {
-  it("lists the newest first, dated in the account's time zone", async () => {
-    const laterNote = buildNote({ contact_id: anna.id, created_at: "2026-03-13T23:30:00Z" });
-    await renderContactDetail(anna, { notes: [note, laterNote] });
-
-    const dates = screen.getAllByText(/^\d+ \w+ 2026$/).map((text) => text.props.children);
-    expect(dates).toEqual(["14 March 2026", "1 January 2026"]);
-  });
-
-  it("shows the notes beyond the first five on request", async () => {
-    const notes = Array.from({ length: 7 }, () => buildNote({ contact_id: anna.id, body: "Tea" }));
-    await renderContactDetail(anna, { notes });
-
-    await pressButton("Show more");
-
-    expect(screen.getAllByText("Tea")).toHaveLength(7);
-  });
-
-  it("adds one note after a double tap", async () => {
-    await renderContactDetail(anna);
-    await pressButton("Add note");
-    await enterText("Note", "Loves tango");
-    const saveButton = screen.getByRole("button", { name: "Save" });
-
-    fireEvent.press(saveButton);
-    fireEvent.press(saveButton);
-
-    expect(await screen.findAllByText("Loves tango")).toHaveLength(1);
-  });
-
-  it("keeps the date of an edited note", async () => {
-    const { getStored } = await renderContactDetail(anna, { notes: [note] });
-    await pressButton(/^Wants a yoga mat/);
-    await enterText("Note", "Wants a cork mat");
-
-    await pressButton("Save");
-
-    const expected = { body: "Wants a cork mat", created_at: note.created_at };
-    await waitFor(() => expect(getStored().notes).toMatchObject([expected]));
-  });
-
-  it("restores a deleted note on Undo", async () => {
-    await renderContactDetail(anna, { notes: [note] });
-    await pressButton(/^Wants a yoga mat/);
-    await pressButton("Delete");
-
-    await pressButton("Undo");
-
-    expect(await screen.findByText("Wants a yoga mat")).toBeVisible();
-  });
-
-  it("counts code points near the limit", async () => {
-    await renderContactDetail(anna);
-    await pressButton("Add note");
-
-    await enterText("Note", "🌻".repeat(1900));
-
-    expect(await screen.findByText("1,900 of 2,000 characters")).toBeVisible();
-  });
-
-  it("rejects a note over the limit", async () => {
-    await renderContactDetail(anna);
-    await pressButton("Add note");
-    await enterText("Note", "a".repeat(2001));
-
-    await pressButton("Save");
-
-    expect(
-      await screen.findByRole("alert", { name: "Use at most 2,000 characters." }),
-    ).toBeVisible();
-  });
-
-  it("asks before typed text is dropped", async () => {
-    await renderContactDetail(anna);
-    await pressButton("Add note");
-    await enterText("Note", "Loves tango");
-
-    await goBack();
-
-    expect(await screen.findByRole("heading", { name: "Discard your changes?" })).toBeOnTheScreen();
   });
 });

@@ -6,6 +6,7 @@ import { Screen } from "@/components/ui/Screen";
 import { ScrollBody } from "@/components/ui/ScrollBody";
 import { usePullToRefresh } from "@/hooks/use-pull-to-refresh";
 import { useContact } from "@/hooks/use-records";
+import { UnsavedTextContext } from "@/hooks/use-unsaved-text";
 import type { Contact } from "@/logic/records";
 import type { StackScreenProps } from "@/navigation/routes";
 import { ContactHeader } from "./ContactHeader";
@@ -50,5 +51,11 @@ function ContactDetail({ contact }: { contact: Contact }): ReactNode {
 
 export function ContactDetailScreen({ route }: StackScreenProps<"ContactDetail">): ReactNode {
   const contact = useContact(route.params.contactId);
-  return contact ? <ContactDetail key={contact.id} contact={contact} /> : <DeletedContactView />;
+  const [unsavedText, setUnsavedText] = useState("");
+  if (!contact) return <DeletedContactView unsavedText={unsavedText} />;
+  return (
+    <UnsavedTextContext value={setUnsavedText}>
+      <ContactDetail key={contact.id} contact={contact} />
+    </UnsavedTextContext>
+  );
 }

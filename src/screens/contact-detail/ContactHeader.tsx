@@ -6,6 +6,8 @@ import Animated, { FadeIn } from "react-native-reanimated";
 import { LinkButton } from "@/components/ui/LinkButton";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
 import { ThemedText } from "@/components/ui/ThemedText";
+import { useIsNarrowLayout } from "@/hooks/use-is-narrow-layout";
+import { getShortName } from "@/logic/names";
 import type { Contact } from "@/logic/records";
 import { DURATION_MS, SPACE } from "@/theme/metrics";
 
@@ -18,6 +20,7 @@ interface ContactHeaderProps {
 export function ContactHeader({ contact, isNameVisible }: ContactHeaderProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const name = useIsNarrowLayout() ? getShortName(contact.name) : contact.name;
   return (
     <ScreenHeader button="back">
       <View style={styles.row}>
@@ -28,7 +31,7 @@ export function ContactHeader({ contact, isNameVisible }: ContactHeaderProps): R
             style={styles.name}
           >
             <ThemedText variant="title" numberOfLines={1}>
-              {contact.name}
+              {name}
             </ThemedText>
           </Animated.View>
         )}

@@ -5,6 +5,7 @@ import { ContactAvatar } from "@/components/ContactAvatar";
 import { ThemedText } from "@/components/ui/ThemedText";
 import { useRecords } from "@/hooks/use-records";
 import { useToday } from "@/hooks/use-today";
+import { formatRelationLine } from "@/i18n/relation-line";
 import { getCallCycle } from "@/logic/calls";
 import type { Contact } from "@/logic/records";
 import { SPACE } from "@/theme/metrics";
@@ -15,8 +16,8 @@ const MAX_LARGE_NAME_LENGTH = 32;
 export function ContactProfile({ contact }: { contact: Contact }): ReactNode {
   const { t } = useTranslation();
   const callCycle = getCallCycle(contact, useRecords(), useToday());
-  const relation = t(`labels.relation.${contact.relation}`);
   const interests = contact.interests.map((interest) => t(`labels.interest.${interest}`));
+  const summary = formatRelationLine(t, contact.relation, interests.join(", "));
   return (
     <View style={styles.profile}>
       <ContactAvatar contact={contact} callStatus={callCycle?.status} size={96} />
@@ -28,9 +29,11 @@ export function ContactProfile({ contact }: { contact: Contact }): ReactNode {
         >
           {contact.name}
         </ThemedText>
-        <ThemedText variant="small" color="textSecondary" align="center">
-          {interests.length > 0 ? `${relation} · ${interests.join(", ")}` : relation}
-        </ThemedText>
+        {summary !== "" && (
+          <ThemedText variant="small" color="textSecondary" align="center">
+            {summary}
+          </ThemedText>
+        )}
       </View>
       {!contact.reminders_paused && <NextOccasionBadge contact={contact} />}
     </View>

@@ -1,15 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 import { Button } from "@/components/ui/Button";
-import { WrappingRow } from "@/components/ui/WrappingRow";
+import { ButtonRow } from "@/components/ui/ButtonRow";
 import { useSaveEdits } from "@/hooks/use-save-edits";
 import { useToday } from "@/hooks/use-today";
 import { buildLogCallEdits } from "@/logic/edits";
 import { getShortName } from "@/logic/names";
 import type { Contact } from "@/logic/records";
-import { SPACE } from "@/theme/metrics";
 
 export function MainActions({ contact }: { contact: Contact }): ReactNode {
   const { t } = useTranslation();
@@ -24,12 +22,11 @@ export function MainActions({ contact }: { contact: Contact }): ReactNode {
   }
 
   return (
-    <WrappingRow style={styles.row}>
+    <ButtonRow>
       <Button
         icon="gift-outline"
         label={t("contactDetail.findGift")}
         onPress={() => navigation.navigate("ContactGiftIdeas", { contactId: contact.id })}
-        style={styles.button}
       />
       <Button
         variant="secondary"
@@ -37,13 +34,7 @@ export function MainActions({ contact }: { contact: Contact }): ReactNode {
         label={t("reminders.action.called_today")}
         disabled={isCallLogged}
         onPress={logCall}
-        style={styles.button}
       />
-    </WrappingRow>
+    </ButtonRow>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { columnGap: SPACE.md },
-  button: { flexGrow: 1, minWidth: "45%" },
-});

@@ -9,6 +9,7 @@ import { FormTextField } from "@/components/ui/FormTextField";
 import { useFormats } from "@/hooks/use-formats";
 import { useSaveEdits } from "@/hooks/use-save-edits";
 import { useServices } from "@/hooks/use-services";
+import { useUnsavedText } from "@/hooks/use-unsaved-text";
 import { buildDeleteEdits } from "@/logic/edits";
 import { MAX_NOTE_LENGTH } from "@/logic/limits";
 import type { Note } from "@/logic/records";
@@ -36,7 +37,9 @@ export function NoteSheet({ isOpen, onClose, contactId, note }: NoteSheetProps):
     resolver: zodResolver(formSchema),
     defaultValues: { body: note?.body ?? "" },
   });
-  const length = countCodePoints(cleanMultilineText(useWatch({ control, name: "body" })));
+  const typedBody = useWatch({ control, name: "body" });
+  useUnsavedText(typedBody, isOpen && formState.isDirty);
+  const length = countCodePoints(cleanMultilineText(typedBody));
   const counter = t("contactDetail.notes.counter", {
     length: formatNumber(length),
     maxLength: formatNumber(MAX_NOTE_LENGTH),

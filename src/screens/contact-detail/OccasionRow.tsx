@@ -12,8 +12,9 @@ import { getOccasionTitle } from "@/logic/reminder-texts";
 function formatRecurrence(t: TFunction, { occasion, yearCount }: Occurrence): string {
   const year = getYear(occasion.date);
   if (!occasion.repeats_yearly) return t("contactDetail.occasions.once", { year });
-  if (occasion.kind === "birthday" || !occasion.has_year)
+  if (occasion.kind === "birthday" || !occasion.has_year) {
     return t("contactDetail.occasions.yearly");
+  }
   return yearCount === null
     ? t("contactDetail.occasions.yearlyFrom", { year })
     : t("contactDetail.occasions.yearlySince", { year });

@@ -1,6 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { type ReactNode, useRef, useState } from "react";
-import { type FieldErrors, FormProvider, useForm } from "react-hook-form";
+import { type FieldErrors, FormProvider, useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import type { ScrollView } from "react-native";
 import type { SheetVisibility } from "@/components/ui/BottomSheet";
@@ -9,6 +9,7 @@ import { useRecords } from "@/hooks/use-records";
 import { useSaveEdits } from "@/hooks/use-save-edits";
 import { useServices } from "@/hooks/use-services";
 import { useToday } from "@/hooks/use-today";
+import { useUnsavedText } from "@/hooks/use-unsaved-text";
 import { getChangedOccasionFields } from "@/logic/changed-fields";
 import { buildDeleteOccasionEdits, buildSaveOccasionEdits } from "@/logic/edits";
 import {
@@ -47,6 +48,8 @@ export function OccasionSheet({
       ? getOccasionFormValues(occasion)
       : getNewOccasionFormValues(contact, records.settings.default_lead_days),
   });
+  const typedTitle = useWatch({ control: form.control, name: "title" });
+  useUnsavedText(typedTitle, isOpen && form.formState.isDirty);
 
   function buildOccasion(fields: OccasionFields): Draft<Occasion> {
     if (!occasion) return { ...fields, id: newOccasionId, contact_id: contact.id };

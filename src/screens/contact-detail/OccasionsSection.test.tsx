@@ -80,6 +80,19 @@ describe("a new occasion", () => {
     await waitFor(() => expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: 320 }));
   });
 
+  it("is visible although it sorts below the first five", async () => {
+    const occasions = Array.from({ length: 5 }, () =>
+      buildOccasion({ contact_id: anna.id, date: "2016-08-08" }),
+    );
+    await renderContactDetail(anna, { occasions });
+    await pressButton("Add occasion");
+    await pickDate("2000-12-06");
+
+    await pressButton("Save");
+
+    expect(await screen.findByRole("button", { name: /, 6 December/ })).toBeVisible();
+  });
+
   it("becomes the birth date of a contact without one", async () => {
     await renderContactDetail(buildContact());
     await pressButton("Add occasion");

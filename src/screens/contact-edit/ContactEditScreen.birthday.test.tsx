@@ -1,17 +1,9 @@
 import { buildContact, buildOccasion } from "@dev/builders";
-import { renderContactDetail } from "@dev/testing/contact-actions";
+import { renderContactDetail, renderNewContact } from "@dev/testing/contact-actions";
 import { enterText, pickDateTime, pressButton } from "@dev/testing/phone-actions";
-import { renderApp } from "@dev/testing/render-app";
 import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { screen, waitFor } from "@testing-library/react-native";
 import { Platform } from "react-native";
-
-async function renderNewContact() {
-  const app = await renderApp();
-  await pressButton("Add contact");
-  await enterText("Name", "Anna Berger");
-  return app;
-}
 
 async function pickBirthday(date) {
   await pressButton(/^Birthday:/);
@@ -32,6 +24,17 @@ describe("the birthday", () => {
     await pressButton("Save");
 
     const expected = { birth_day: 29, birth_month: 2, birth_year: null };
+    await waitFor(() => expect(getStored().contacts).toMatchObject([expected]));
+  });
+
+  it("is saved with a typed year", async () => {
+    const { getStored } = await renderNewContact();
+    await pickBirthday("2000-05-12");
+    await enterText("Year (optional)", "1990");
+
+    await pressButton("Save");
+
+    const expected = { birth_day: 12, birth_month: 5, birth_year: 1990 };
     await waitFor(() => expect(getStored().contacts).toMatchObject([expected]));
   });
 

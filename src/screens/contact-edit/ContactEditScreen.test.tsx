@@ -1,5 +1,9 @@
 import { buildContact } from "@dev/builders";
-import { editOnAnotherPhone, renderContactDetail } from "@dev/testing/contact-actions";
+import {
+  editOnAnotherPhone,
+  renderContactDetail,
+  renderNewContact,
+} from "@dev/testing/contact-actions";
 import { enterText, goBack, openDrawerEntry, pressButton } from "@dev/testing/phone-actions";
 import { renderApp } from "@dev/testing/render-app";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
@@ -10,13 +14,6 @@ import { MAX_CONTACT_COUNT } from "@/logic/limits";
 const ADDRESS = { street: "Lindenweg 4", postcode: "79098", city: "Freiburg", country: "" };
 
 const anna = buildContact({ address: ADDRESS });
-
-async function renderNewContact(name = "Anna Berger") {
-  const app = await renderApp();
-  await pressButton("Add contact");
-  await enterText("Name", name);
-  return app;
-}
 
 async function renderExistingContact() {
   const app = await renderContactDetail(anna);

@@ -3,6 +3,7 @@ import { useController, useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet } from "react-native";
 import { AddressSheet } from "@/components/AddressSheet";
+import { PhoneSheet } from "@/components/PhoneSheet";
 import { CardList } from "@/components/ui/Card";
 import { InputError } from "@/components/ui/InputError";
 import { ListRow } from "@/components/ui/ListRow";
@@ -12,7 +13,6 @@ import { EMPTY_ADDRESS, getAddressLines } from "@/logic/addresses";
 import type { ContactFormValues } from "@/logic/form-schemas";
 import { translateError } from "@/logic/validation";
 import { MIN_TOUCH_SIZE, SPACE } from "@/theme/metrics";
-import { PhoneSheet } from "./PhoneSheet";
 
 function OptionalValue({ text }: { text: string }): ReactNode {
   const { t } = useTranslation();
@@ -62,6 +62,7 @@ export function PhoneAndAddressRows(): ReactNode {
         isOpen={phoneSheet.isOpen}
         onClose={phoneSheet.closeSheet}
         phone={phone.value}
+        saveLabel={t("common.done")}
         onSave={phone.onChange}
       />
       <AddressSheet

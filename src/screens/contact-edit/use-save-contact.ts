@@ -8,7 +8,7 @@ import { buildSaveContactEdits, createEmptyContact } from "@/logic/edits";
 import type { ContactFields } from "@/logic/form-schemas";
 import type { Contact, Draft } from "@/logic/records";
 
-interface ContactSaving {
+interface SaveContactControls {
   /** True when another phone has deleted the contact. Saving then creates a new one. */
   isDeleted: boolean;
   /** Null until the contact is saved, which a limit of the account can prevent. */
@@ -17,7 +17,7 @@ interface ContactSaving {
 }
 
 /** `initialContact` is the version that filled the form, or undefined for a new contact. */
-export function useSaveContact(initialContact: Contact | undefined): ContactSaving {
+export function useSaveContact(initialContact: Contact | undefined): SaveContactControls {
   const { clock, generateId } = useServices();
   const records = useRecords();
   const saveEdits = useSaveEdits();
@@ -27,8 +27,8 @@ export function useSaveContact(initialContact: Contact | undefined): ContactSavi
   const [exitAction, setExitAction] = useState<NavigationAction | null>(null);
 
   function saveAndExit(contact: Draft<Contact>, action: NavigationAction): void {
-    if (saveEdits(buildSaveContactEdits(contact, records)))
-      setExitAction((firstAction) => firstAction ?? action);
+    const isSaved = saveEdits(buildSaveContactEdits(contact, records));
+    if (isSaved) setExitAction((firstAction) => firstAction ?? action);
   }
 
   function saveContact(fields: ContactFields): void {

@@ -4,10 +4,12 @@ import { type FlatList, Keyboard, StyleSheet } from "react-native";
 import Animated, { LinearTransition } from "react-native-reanimated";
 import { DeleteContactSheet } from "@/components/DeleteContactSheet";
 import { CardSegment } from "@/components/ui/Card";
+import { ScrollDivider } from "@/components/ui/ScrollDivider";
 import { SectionHeader } from "@/components/ui/SectionHeader";
 import { useBottomPadding } from "@/hooks/use-bottom-padding";
 import { usePullToRefresh } from "@/hooks/use-pull-to-refresh";
 import { useContact, useReminderRecords } from "@/hooks/use-records";
+import { useScrollEdges } from "@/hooks/use-scroll-edges";
 import { useSheet } from "@/hooks/use-sheet";
 import { useToday } from "@/hooks/use-today";
 import { getCallCycleByContactId } from "@/logic/calls";
@@ -30,6 +32,7 @@ export function ContactList({ ref, query, noMatchView }: ContactListProps): Reac
   const today = useToday();
   const items = useContactList(query);
   const refreshControl = usePullToRefresh();
+  const { hasContentAbove, scrollProps } = useScrollEdges();
   const paddingBottom = useBottomPadding() + ADD_BUTTON_SIZE + SPACE.lg;
   const nextOccurrences = useMemo(
     () => getNextOccurrenceByContactId(records, today),
@@ -79,7 +82,9 @@ export function ContactList({ ref, query, noMatchView }: ContactListProps): Reac
 
   return (
     <>
+      <ScrollDivider isVisible={hasContentAbove} />
       <Animated.FlatList
+        {...scrollProps}
         ref={ref}
         data={items}
         renderItem={renderItem}

@@ -10,6 +10,7 @@ import { ThemedText } from "@/components/ui/ThemedText";
 import { useFormats } from "@/hooks/use-formats";
 import { useToday } from "@/hooks/use-today";
 import { formatDayCount } from "@/i18n/day-counts";
+import { formatRelationLine } from "@/i18n/relation-line";
 import type { CallStatus } from "@/logic/calls";
 import { getDaysBetween } from "@/logic/dates";
 import type { Occurrence } from "@/logic/occasions";
@@ -46,12 +47,11 @@ export const ContactRow = memo(function ContactRow({
   const today = useToday();
   const isPaused = contact.reminders_paused;
 
-  function getSummary(): string {
-    const relation = t(`labels.relation.${contact.relation}`);
-    if (isPaused) return `${relation} · ${t("contacts.paused")}`;
-    if (!nextOccurrence) return relation;
-    const unbreakableDate = formatShortDayMonth(nextOccurrence.date).replace(" ", "\u00A0");
-    return `${relation} · ${getOccasionTitle(t, nextOccurrence.occasion)} ${unbreakableDate}`;
+  function getDetail(): string {
+    if (isPaused) return t("contacts.paused");
+    if (!nextOccurrence) return "";
+    const dateText = formatShortDayMonth(nextOccurrence.date);
+    return `${getOccasionTitle(t, nextOccurrence.occasion)} ${dateText}`;
   }
 
   function getCountdown(): string | undefined {
@@ -66,7 +66,7 @@ export const ContactRow = memo(function ContactRow({
     navigation.navigate("ContactDetail", { contactId: contact.id });
   }
 
-  const summary = getSummary();
+  const summary = formatRelationLine(t, contact.relation, getDetail());
   const countdown = getCountdown();
   const callLabel = callStatus && t(`common.callStatus.${callStatus}`);
   const labelParts = [contact.name, summary, countdown, callLabel, matchedNote?.body];
@@ -87,9 +87,11 @@ export const ContactRow = memo(function ContactRow({
         maxTitleLines={2}
         subtitle={
           <>
-            <ThemedText variant="small" color="textSecondary">
-              {summary}
-            </ThemedText>
+            {summary !== "" && (
+              <ThemedText variant="small" color="textSecondary">
+                {summary}
+              </ThemedText>
+            )}
             {matchedNote && (
               <MatchedNote body={matchedNote.body} contactName={contact.name} query={query} />
             )}

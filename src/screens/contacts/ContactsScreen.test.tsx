@@ -74,6 +74,7 @@ describe("the list", () => {
       { birth_month: 11, call_frequency_days: 7 },
       "Friend · Birthday 12 Nov, Call overdue",
     ],
+    ["the relation other", { relation: "other" }, "Birthday 12 May, 22 days"],
     ["paused reminders", { reminders_paused: true, call_frequency_days: 7 }, "Friend · Paused"],
   ])("describes a contact with %s", async (_description, fields, expected) => {
     await renderContacts([{ ...anna, ...fields }]);

@@ -7,6 +7,7 @@ import { IconButton } from "@/components/ui/IconButton";
 import { InputFrame } from "@/components/ui/InputFrame";
 import { SearchBox } from "@/components/ui/SearchBox";
 import { StatusView } from "@/components/ui/StatusView";
+import { useIsNarrowLayout } from "@/hooks/use-is-narrow-layout";
 import { cleanText } from "@/logic/text";
 import { SCREEN_PADDING, SPACE } from "@/theme/metrics";
 import { AddContactButton } from "./AddContactButton";
@@ -15,6 +16,7 @@ import { ContactList } from "./ContactList";
 export function SearchableContacts(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isNarrow = useIsNarrowLayout();
   const listRef = useRef<FlatList>(null);
   const [typedQuery, setTypedQuery] = useState("");
   const query = useDeferredValue(cleanText(typedQuery));
@@ -28,7 +30,11 @@ export function SearchableContacts(): ReactNode {
     <>
       <View style={styles.toolbar}>
         <View style={styles.search}>
-          <SearchBox label={t("contacts.search.label")} query={typedQuery} onChange={changeQuery} />
+          <SearchBox
+            label={t(isNarrow ? "contacts.search.shortLabel" : "contacts.search.label")}
+            query={typedQuery}
+            onChange={changeQuery}
+          />
         </View>
         <InputFrame>
           <IconButton

@@ -7,6 +7,7 @@ import ReanimatedSwipeable, {
 import { Icon } from "@/components/ui/Icon";
 import { ThemedText } from "@/components/ui/ThemedText";
 import { Touchable } from "@/components/ui/Touchable";
+import { useIsNarrowLayout } from "@/hooks/use-is-narrow-layout";
 import { SPACE } from "@/theme/metrics";
 import { useTheme } from "@/theme/use-theme";
 
@@ -26,6 +27,7 @@ export function SwipeToDelete({
 }: SwipeToDeleteProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const isNarrow = useIsNarrowLayout();
   const swipeableRef = useRef<SwipeableMethods>(null);
 
   useEffect(() => {
@@ -43,9 +45,11 @@ export function SwipeToDelete({
           style={styles.deleteButton}
         >
           <Icon name="trash-outline" color="textOnDanger" />
-          <ThemedText variant="smallStrong" color="textOnDanger">
-            {t("common.delete")}
-          </ThemedText>
+          {!isNarrow && (
+            <ThemedText variant="smallStrong" color="textOnDanger">
+              {t("common.delete")}
+            </ThemedText>
+          )}
         </Touchable>
       </View>
     );
@@ -72,7 +76,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
     gap: 2,
-    minWidth: 64,
+    minWidth: 60,
     paddingHorizontal: SPACE.sm,
   },
 });

@@ -22,7 +22,10 @@ function buildSectionItems(title: string, results: readonly SearchResult[]): Con
   return [{ type: "header", key: title, title }, ...rows];
 }
 
-/** One section per letter, or the name and note matches of `query`. Flat, because only a FlatList animates its items. */
+/**
+ * One section per letter, or the name and note matches of `query`. The result is flat, because
+ * Reanimated animates the layout of a FlatList but not of a SectionList.
+ */
 export function useContactList(query: string): ContactListItem[] {
   const { t } = useTranslation();
   const { contacts, notes } = useRecords();

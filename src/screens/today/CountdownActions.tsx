@@ -4,23 +4,23 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { usePhoneActions } from "@/components/calls/use-phone-actions";
 import { Button } from "@/components/ui/Button";
+import { ButtonRow } from "@/components/ui/ButtonRow";
 import { LinkButton } from "@/components/ui/LinkButton";
-import { WrappingRow } from "@/components/ui/WrappingRow";
 import type { Occurrence } from "@/logic/occasions";
-import { getOccasionReminder } from "@/logic/reminders";
+import { getOccasionReminder, type Reminder } from "@/logic/reminders";
 import { SPACE } from "@/theme/metrics";
-import { useMarkDone } from "./use-mark-done";
 
 interface CountdownActionsProps {
   occurrence: Occurrence;
   isToday: boolean;
   hasGift: boolean;
+  onMarkDone: (reminder: Reminder) => void;
 }
 
 function FindGiftButton({
   occurrence,
   hasGift,
-}: Omit<CountdownActionsProps, "isToday">): ReactNode {
+}: Pick<CountdownActionsProps, "occurrence" | "hasGift">): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
 
@@ -44,29 +44,29 @@ function FindGiftButton({
     <Button
       variant="white"
       icon="gift-outline"
-      label={t("today.actions.findGift")}
+      label={t("today.countdown.findGift")}
       onPress={openGiftIdeas}
     />
   );
 }
 
-/** On the day itself, Call and Message take the place of Find gift. */
+/** When `isToday`, Call and Message replace Find gift. */
 export function CountdownActions({
   occurrence,
   isToday,
   hasGift,
+  onMarkDone,
 }: CountdownActionsProps): ReactNode {
   const { t } = useTranslation();
-  const markDone = useMarkDone();
   const phoneActions = usePhoneActions(occurrence.contact);
   return (
     <>
       {isToday && phoneActions.length > 0 ? (
-        <WrappingRow>
+        <ButtonRow>
           {phoneActions.map((action) => (
-            <Button key={action.icon} {...action} variant="white" style={styles.phoneButton} />
+            <Button key={action.icon} {...action} variant="white" />
           ))}
-        </WrappingRow>
+        </ButtonRow>
       ) : (
         <FindGiftButton occurrence={occurrence} hasGift={hasGift} />
       )}
@@ -75,7 +75,7 @@ export function CountdownActions({
           icon="checkmark-circle-outline"
           color="white"
           label={t("today.countdown.markDone")}
-          onPress={() => markDone(getOccasionReminder(occurrence))}
+          onPress={() => onMarkDone(getOccasionReminder(occurrence))}
           style={styles.link}
         />
       )}
@@ -84,7 +84,6 @@ export function CountdownActions({
 }
 
 const styles = StyleSheet.create({
-  phoneButton: { flexGrow: 1, minWidth: "48%" },
   // The touch target is taller than the text, so it replaces a part of the card's spacing.
   link: { justifyContent: "center", marginVertical: -SPACE.md / 2 },
 });

@@ -1,8 +1,8 @@
-import { LinearGradient } from "expo-linear-gradient";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import Animated, { FadeIn } from "react-native-reanimated";
+import { GradientCard } from "@/components/ui/GradientCard";
 import { Icon, type IconName } from "@/components/ui/Icon";
 import { ThemedText } from "@/components/ui/ThemedText";
 import { useRecords } from "@/hooks/use-records";
@@ -10,7 +10,8 @@ import { useToday } from "@/hooks/use-today";
 import { findArrangedGift } from "@/logic/gift-occurrences";
 import { listContactNotes } from "@/logic/notes";
 import type { Occurrence } from "@/logic/occasions";
-import { applyOpacity, COUNTDOWN_GRADIENT } from "@/theme/colors";
+import type { Reminder } from "@/logic/reminders";
+import { applyOpacity } from "@/theme/colors";
 import { DURATION_MS, ICON_SIZE, RADIUS, SPACE } from "@/theme/metrics";
 import { useTheme } from "@/theme/use-theme";
 import { Confetti } from "./Confetti";
@@ -29,7 +30,12 @@ function DetailLine({ icon, text }: { icon: IconName; text: string }): ReactNode
   );
 }
 
-export function CountdownCard({ occurrence }: { occurrence: Occurrence }): ReactNode {
+interface CountdownCardProps {
+  occurrence: Occurrence;
+  onMarkDone: (reminder: Reminder) => void;
+}
+
+export function CountdownCard({ occurrence, onMarkDone }: CountdownCardProps): ReactNode {
   const { t } = useTranslation();
   const { notes, gifts } = useRecords();
   const isToday = occurrence.date === useToday();
@@ -38,13 +44,7 @@ export function CountdownCard({ occurrence }: { occurrence: Occurrence }): React
   const giftTextKey = gift?.status === "given" ? "giftGiven" : "giftOrdered";
   return (
     <Animated.View entering={FadeIn.duration(DURATION_MS.long)}>
-      <LinearGradient
-        testID="countdown-card"
-        colors={COUNTDOWN_GRADIENT}
-        start={{ x: 0, y: 0 }}
-        end={{ x: 1, y: 1 }}
-        style={styles.card}
-      >
+      <GradientCard testID="countdown-card" style={styles.card}>
         {isToday && <Confetti />}
         <CountdownHeading occurrence={occurrence} />
         {note && <DetailLine icon="document-text-outline" text={note.body} />}
@@ -54,14 +54,19 @@ export function CountdownCard({ occurrence }: { occurrence: Occurrence }): React
             text={t(`today.countdown.${giftTextKey}`, { title: gift.title })}
           />
         )}
-        <CountdownActions occurrence={occurrence} isToday={isToday} hasGift={gift !== undefined} />
-      </LinearGradient>
+        <CountdownActions
+          occurrence={occurrence}
+          isToday={isToday}
+          hasGift={gift !== undefined}
+          onMarkDone={onMarkDone}
+        />
+      </GradientCard>
     </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACE.md, padding: SPACE.lg, borderRadius: RADIUS.sheet, overflow: "hidden" },
+  card: { gap: SPACE.md, overflow: "hidden" },
   detail: {
     flexDirection: "row",
     alignItems: "center",

@@ -12,6 +12,7 @@ import { Touchable } from "@/components/ui/Touchable";
 import { useFormats } from "@/hooks/use-formats";
 import { useIsNarrowLayout } from "@/hooks/use-is-narrow-layout";
 import { useToday } from "@/hooks/use-today";
+import { formatRelationLine } from "@/i18n/relation-line";
 import { getDaysBetween } from "@/logic/dates";
 import { getShortName } from "@/logic/names";
 import { isMilestone, type Occurrence } from "@/logic/occasions";
@@ -43,7 +44,7 @@ function DayCounter({ dayCount }: { dayCount: number }): ReactNode {
   );
 }
 
-/** Who celebrates what and when. It opens Contact detail. */
+/** The contact, occasion and date of `occurrence`. Pressing it opens Contact detail. */
 export function CountdownHeading({ occurrence }: { occurrence: Occurrence }): ReactNode {
   const { contact, occasion, date } = occurrence;
   const { t } = useTranslation();
@@ -61,7 +62,7 @@ export function CountdownHeading({ occurrence }: { occurrence: Occurrence }): Re
         {getTitle(t, occurrence)}
       </ThemedText>
       <ThemedText variant="small" color="white">
-        {`${t(`labels.relation.${contact.relation}`)} · ${dateText}`}
+        {formatRelationLine(t, contact.relation, dateText)}
       </ThemedText>
       {isMilestone(occurrence) && (
         <IconLabel icon="sparkles" color="white" label={t("today.occasion.milestone")} />

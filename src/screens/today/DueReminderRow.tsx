@@ -31,7 +31,7 @@ function CallSummary({ reminder }: { reminder: CallReminder }): ReactNode {
 function GiftAlertSummary({ occurrence }: { occurrence: Occurrence }): ReactNode {
   const { t } = useTranslation();
   const { formatShortDayMonth } = useFormats();
-  const dateText = formatShortDayMonth(occurrence.date).replace(" ", "\u00A0");
+  const dateText = formatShortDayMonth(occurrence.date);
   const occasionText = `${getOccasionTitle(t, occurrence.occasion)} · ${dateText}`;
   const count = getDaysBetween(useToday(), occurrence.date);
   const daysLeftText = count === 0 ? t("common.today") : t("today.reminder.daysLeft", { count });

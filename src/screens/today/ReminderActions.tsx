@@ -5,6 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { type ButtonAction, usePhoneActions } from "@/components/calls/use-phone-actions";
 import { Button } from "@/components/ui/Button";
 import { IconButton } from "@/components/ui/IconButton";
+import { LinkButton } from "@/components/ui/LinkButton";
 import { WrappingRow } from "@/components/ui/WrappingRow";
 import { useToday } from "@/hooks/use-today";
 import { getSnoozeOptions } from "@/logic/edits";
@@ -21,12 +22,11 @@ const ACTION_ICONS = {
   calledToday: "checkmark",
   snooze: "time-outline",
   findGift: "gift-outline",
-  done: "checkmark-circle-outline",
 } as const;
 
 const MIN_WIDTH_FOR_TWO_LABELS = 384;
 
-/** Returns the actions of a due reminder, the most used first. */
+/** Returns the actions of a due reminder except Done, the most used first. */
 function useReminderActions({
   reminder,
   onMarkDone,
@@ -57,18 +57,19 @@ function useReminderActions({
     ];
   }
 
-  const doneAction = buildAction("done", () => onMarkDone(reminder));
-  if (reminder.type === "occasion") return [...phoneActions, doneAction];
+  if (reminder.type === "occasion") return phoneActions;
 
   const giftParams = { contactId: contact.id, occasionId: reminder.occurrence.occasion.id };
   const findGiftAction = buildAction("findGift", () =>
     navigation.navigate("ContactGiftIdeas", giftParams),
   );
-  return [findGiftAction, ...snoozeActions, doneAction];
+  return [findGiftAction, ...snoozeActions];
 }
 
-/** One line of actions: the first one or two with a label, the others as icons. */
+/** One line of actions: the first one or two with a label, the others as icons, then Done. */
 export function ReminderActions(props: ReminderActionsProps): ReactNode {
+  const { reminder, onMarkDone } = props;
+  const { t } = useTranslation();
   const actions = useReminderActions(props);
   const { width, fontScale } = useWindowDimensions();
   const labelCount = width / fontScale < MIN_WIDTH_FOR_TWO_LABELS ? 1 : 2;
@@ -79,10 +80,20 @@ export function ReminderActions(props: ReminderActionsProps): ReactNode {
           <Button key={action.icon} {...action} variant="secondary" size="small" />
         ))}
       </WrappingRow>
-      <View style={styles.icons}>
+      <View style={styles.trailing}>
         {actions.slice(labelCount).map((action) => (
           <IconButton key={action.icon} {...action} color="link" />
         ))}
+        {reminder.type !== "call" && (
+          <LinkButton
+            icon="checkmark-circle-outline"
+            label={t("today.actions.done")}
+            aria-label={`${t("today.actions.done")}: ${reminder.contact.name}`}
+            hitSlop={0}
+            onPress={() => onMarkDone(reminder)}
+            style={styles.doneButton}
+          />
+        )}
       </View>
     </WrappingRow>
   );
@@ -98,5 +109,6 @@ const styles = StyleSheet.create({
     paddingBottom: SPACE.md,
   },
   buttons: { flexShrink: 1 },
-  icons: { flexDirection: "row" },
+  trailing: { flexDirection: "row" },
+  doneButton: { gap: 6, paddingLeft: SPACE.xs, paddingRight: SPACE.md },
 });

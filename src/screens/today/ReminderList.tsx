@@ -3,9 +3,11 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import Animated, { LinearTransition } from "react-native-reanimated";
 import { CardSegment } from "@/components/ui/Card";
+import { ScrollDivider } from "@/components/ui/ScrollDivider";
 import { SectionHeader } from "@/components/ui/SectionHeader";
 import { useBottomPadding } from "@/hooks/use-bottom-padding";
 import { usePullToRefresh } from "@/hooks/use-pull-to-refresh";
+import { useScrollEdges } from "@/hooks/use-scroll-edges";
 import { useSheet } from "@/hooks/use-sheet";
 import type { Reminder } from "@/logic/reminders";
 import { listSectionRows, TODAY_SECTIONS, type TodayModel, type TodaySection } from "@/logic/today";
@@ -13,7 +15,6 @@ import { DURATION_MS, SCREEN_PADDING, SPACE } from "@/theme/metrics";
 import { DueReminderRow } from "./DueReminderRow";
 import { SnoozeSheet } from "./SnoozeSheet";
 import { UpcomingReminderRow } from "./UpcomingReminderRow";
-import { useMarkDone } from "./use-mark-done";
 
 type ListItem =
   | { type: "header"; key: string; section: TodaySection }
@@ -24,6 +25,7 @@ interface ReminderListProps {
   header: ReactElement;
   emptyView: ReactElement;
   footer: ReactElement | null;
+  onMarkDone: (reminder: Reminder) => void;
 }
 
 const ROW_TRANSITION = LinearTransition.duration(DURATION_MS.medium);
@@ -43,23 +45,30 @@ function buildListItems(model: TodayModel): ListItem[] {
   return items;
 }
 
-export function ReminderList({ model, header, emptyView, footer }: ReminderListProps): ReactNode {
+export function ReminderList({
+  model,
+  header,
+  emptyView,
+  footer,
+  onMarkDone,
+}: ReminderListProps): ReactNode {
   const { t } = useTranslation();
   const paddingBottom = useBottomPadding();
   const refreshControl = usePullToRefresh();
-  const markDone = useMarkDone();
+  const { hasContentAbove, scrollProps } = useScrollEdges();
   const snoozeSheet = useSheet<Reminder>();
   const items = useMemo(() => buildListItems(model), [model]);
 
   function renderItem({ item }: { item: ListItem }): ReactElement {
-    if (item.type === "header")
+    if (item.type === "header") {
       return <SectionHeader title={t(`today.sections.${item.section}`)} />;
+    }
     return (
       <CardSegment index={item.index} segmentCount={item.rowCount}>
         {item.type === "due" ? (
           <DueReminderRow
             reminder={item.reminder}
-            onMarkDone={markDone}
+            onMarkDone={onMarkDone}
             onSnooze={snoozeSheet.openSheet}
           />
         ) : (
@@ -71,7 +80,9 @@ export function ReminderList({ model, header, emptyView, footer }: ReminderListP
 
   return (
     <>
+      <ScrollDivider isVisible={hasContentAbove} />
       <Animated.FlatList
+        {...scrollProps}
         testID="reminder-list"
         tabIndex={0}
         data={items}
@@ -89,6 +100,7 @@ export function ReminderList({ model, header, emptyView, footer }: ReminderListP
           isOpen={snoozeSheet.isOpen}
           onClose={snoozeSheet.closeSheet}
           reminder={snoozeSheet.value}
+          isDue={model.dueNow.some(({ id }) => id === snoozeSheet.value?.id)}
         />
       )}
     </>

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { BottomSheet, type SheetVisibility } from "@/components/ui/BottomSheet";
 import { CardList } from "@/components/ui/Card";
@@ -13,14 +13,22 @@ import type { Reminder } from "@/logic/reminders";
 
 interface SnoozeSheetProps extends SheetVisibility {
   reminder: Reminder;
+  /** False after another phone has completed, snoozed or deleted `reminder`. */
+  isDue: boolean;
 }
 
-export function SnoozeSheet({ isOpen, onClose, reminder }: SnoozeSheetProps): ReactNode {
+export function SnoozeSheet({ isOpen, onClose, reminder, isDue }: SnoozeSheetProps): ReactNode {
   const { t } = useTranslation();
   const { formatWeekdayDayMonth } = useFormats();
   const today = useToday();
   const saveEdits = useSaveEdits();
   const titleKey = reminder.type === "call" ? "today.snooze.call" : "today.snooze.giftSearch";
+  const snoozeOptions = getSnoozeOptions(reminder, today);
+  const canSnooze = isDue && snoozeOptions.length > 0;
+
+  useEffect(() => {
+    if (isOpen && !canSnooze) onClose();
+  }, [isOpen, canSnooze, onClose]);
 
   function formatEndDate(dayCount: SnoozeDays): string {
     return formatWeekdayDayMonth(addDays(today, dayCount));
@@ -40,13 +48,14 @@ export function SnoozeSheet({ isOpen, onClose, reminder }: SnoozeSheetProps): Re
       title={t(titleKey, { name: getShortName(reminder.contact.name) })}
     >
       <CardList>
-        {getSnoozeOptions(reminder, today).map((dayCount) => (
+        {snoozeOptions.map((dayCount) => (
           <ListRow
             key={dayCount}
             icon="time-outline"
             title={t("common.days", { count: dayCount })}
             titleVariant="bodyStrong"
             subtitle={t("today.snooze.until", { date: formatEndDate(dayCount) })}
+            accessory={null}
             onPress={() => snoozeReminder(dayCount)}
           />
         ))}

@@ -62,7 +62,7 @@ describe("the countdown card", () => {
     expect(await screen.findByRole("heading", { name: "Gift ideas" })).toBeVisible();
   });
 
-  it("celebrates on the day", async () => {
+  it("shows confetti on the day", async () => {
     await renderApp({ records: { contacts: [lena] }, now: BIRTHDAY_MORNING });
 
     expect(screen.getByTestId("confetti", { includeHiddenElements: true })).toBeOnTheScreen();
@@ -86,6 +86,22 @@ describe("the countdown card", () => {
     await pressButton("Mark as done");
 
     expect(await screen.findByText("Anna’s birthday")).toBeVisible();
+  });
+
+  it("marks only one of today's two birthdays as done after a double tap", async () => {
+    const twin = { ...lena, id: crypto.randomUUID(), name: "Mia Vogel" };
+    await renderApp({ records: { contacts: [lena, twin] }, now: BIRTHDAY_MORNING });
+
+    await pressButton("Mark as done");
+    await pressButton("Mark as done");
+
+    expect(screen.getByText("Mia turns 30")).toBeVisible();
+  });
+
+  it("omits the relation other", async () => {
+    await renderApp({ records: { contacts: [{ ...lena, relation: "other" }] } });
+
+    expect(screen.getByText("Saturday, 25 April")).toBeVisible();
   });
 });
 
@@ -164,7 +180,14 @@ describe("without reminders", () => {
     expect(screen.getByRole("heading", { name })).toBeVisible();
   });
 
-  it("does not call a day empty whose only reminder is on the countdown card", async () => {
+  it("does not ask for a call reminder when one is due after the 30 days", async () => {
+    const contact = buildContact({ call_frequency_days: 90, last_called_at: "2026-04-19" });
+    await renderApp({ records: { contacts: [contact] } });
+
+    expect(screen.getByText(/^Enjoy the quiet/)).toBeVisible();
+  });
+
+  it("shows no empty state when the only reminder is on the countdown card", async () => {
     const settings = buildSettings({ default_lead_days: 0 });
     await renderApp({ records: { settings, contacts: [lena] }, now: BIRTHDAY_MORNING });
 

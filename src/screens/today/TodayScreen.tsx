@@ -20,6 +20,7 @@ import { CountdownCard } from "./CountdownCard";
 import { PermissionBanner } from "./PermissionBanner";
 import { ReminderList } from "./ReminderList";
 import { TodayEmptyView } from "./TodayEmptyView";
+import { useMarkDone } from "./use-mark-done";
 
 export function TodayScreen(): ReactNode {
   const { t } = useTranslation();
@@ -28,6 +29,7 @@ export function TodayScreen(): ReactNode {
   const isNarrow = useIsNarrowLayout();
   const today = useToday();
   const records = useReminderRecords();
+  const markDone = useMarkDone();
   const model = useMemo(() => computeTodayModel(records, today), [records, today]);
   const { nextOccurrence } = model;
   const hasContacts = records.contacts.length > 0;
@@ -57,20 +59,23 @@ export function TodayScreen(): ReactNode {
       </ScreenHeader>
       <ReminderList
         model={model}
+        onMarkDone={markDone}
         header={
           <>
             <SyncProblemBanner />
             <View style={styles.header}>
               <PermissionBanner />
               {nextOccurrence && (
-                <CountdownCard key={nextOccurrence.occasion.id} occurrence={nextOccurrence} />
+                <CountdownCard
+                  key={nextOccurrence.occasion.id}
+                  occurrence={nextOccurrence}
+                  onMarkDone={markDone}
+                />
               )}
             </View>
           </>
         }
-        emptyView={
-          <TodayEmptyView hasContacts={hasContacts} hasOccasions={nextOccurrence !== null} />
-        }
+        emptyView={<TodayEmptyView hasOccasions={nextOccurrence !== null} />}
         footer={
           nextOccurrence && (
             <Card style={styles.footer}>

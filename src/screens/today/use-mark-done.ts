@@ -9,7 +9,10 @@ import type { Reminder } from "@/logic/reminders";
 
 const DOUBLE_TAP_INTERVAL_MS = 400;
 
-/** Returns a function that logs a call, or marks any other reminder as done, and offers Undo. */
+/**
+ * Returns a function that logs a call, or marks any other reminder as done, and offers Undo.
+ * Call it once per screen: its double-tap guard must outlive the row or card that was pressed.
+ */
 export function useMarkDone(): (reminder: Reminder) => void {
   const { t } = useTranslation();
   const { clock } = useServices();
@@ -19,7 +22,7 @@ export function useMarkDone(): (reminder: Reminder) => void {
 
   return useCallback(
     (reminder) => {
-      // The second tap of a double tap lands on the next reminder, whose row has moved up.
+      // The second tap of a double tap lands on the next reminder, which has replaced this one.
       if (Math.abs(clock.getTime() - lastSaveTime.current) < DOUBLE_TAP_INTERVAL_MS) return;
       lastSaveTime.current = clock.getTime();
 

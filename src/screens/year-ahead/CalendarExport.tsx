@@ -28,16 +28,16 @@ export function CalendarExport(): ReactNode {
     if (file) await fileSharer.shareFile(file);
   }
 
-  const sharing = useMutation({ mutationFn: shareCalendarFile });
+  const shareMutation = useMutation({ mutationFn: shareCalendarFile });
   return (
     <View style={styles.container}>
       <Button
         icon="calendar-outline"
         label={t("yearAhead.calendar.add")}
-        isLoading={sharing.isPending}
-        onPress={() => sharing.mutate()}
+        isLoading={shareMutation.isPending}
+        onPress={() => shareMutation.mutate()}
       />
-      {sharing.isError ? (
+      {shareMutation.isError ? (
         <Banner
           severity="error"
           icon="alert-circle-outline"

@@ -32,7 +32,7 @@ export function MonthChart({ months }: { months: readonly YearAheadMonth[] }): R
                 }}
               />
             </View>
-            <ThemedText variant="small" color="textSecondary" allowFontScaling={false}>
+            <ThemedText variant="small" color="textSecondary" maxFontSizeMultiplier={1}>
               {formatShortMonth(startDate).charAt(0)}
             </ThemedText>
           </View>

@@ -28,6 +28,7 @@ function NoOccasionsView(): ReactNode {
           onPress={() => navigation.navigate("Home", { screen: "Contacts" }, { pop: true })}
         />
         <LinkButton
+          align="center"
           size="regular"
           label={t("common.noContacts.import")}
           onPress={() => navigation.navigate("AddressBookImport")}
