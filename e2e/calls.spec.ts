@@ -1,4 +1,5 @@
 import { buildContact, buildRecords } from "@dev/builders";
+import { pickDate } from "./support/contact-steps";
 import { expect, test } from "./support/fixtures";
 
 function buildRecordsWithDueCall(fields = {}) {
@@ -31,10 +32,17 @@ test("acceptance check 5: Called today plans the next call 14 days later at the 
 
   await page.getByRole("button", { name: "Called today" }).click();
 
-  await expect(page.getByRole("button", { name: "Anna Berger Call 14 days 4 May" })).toBeVisible();
   await expect
     .poll(() => schedules.at(-1)?.reminders[0])
     .toMatchObject({ type: "call", due_at: new Date("2026-05-04T09:00+02:00").toISOString() });
+});
+
+test("Called today moves the call on Today to its next date", async ({ page, openApp }) => {
+  await openApp(buildRecordsWithDueCall());
+
+  await page.getByRole("button", { name: "Called today" }).click();
+
+  await expect(page.getByRole("button", { name: "Anna Berger Call 14 days 4 May" })).toBeVisible();
 });
 
 test("a call that is logged on return reaches a second client", async ({
@@ -71,6 +79,7 @@ test("Message on Contact detail opens the messaging app", async ({ page, openApp
 
 test("a corrected call date reaches a second client", async ({
   page,
+  t,
   openApp,
   openSecondClient,
 }) => {
@@ -78,8 +87,7 @@ test("a corrected call date reaches a second client", async ({
   await page.getByRole("button", { name: /^Anna Berger/ }).click();
 
   await page.getByRole("button", { name: "Last called 4 April" }).click();
-  await page.getByLabel("Preview date picker").fill("2026-04-18");
-  await page.getByRole("button", { name: "Done" }).click();
+  await pickDate(page, t, "2026-04-18");
 
   await expect(secondPage.getByRole("button", { name: "Call 12 days 2 May" })).toBeVisible();
 });

@@ -1,31 +1,26 @@
 import { buildContact, buildRecords } from "@dev/builders";
+import { addContact, getButton } from "./support/contact-steps";
 import { expect, test } from "./support/fixtures";
 
-test("acceptance check 3: a new contact's gift alert and birthday are on Today", async ({
-  page,
-  openApp,
-}) => {
-  await openApp(buildRecords());
+for (const [reminderName, expectedRowName] of [
+  ["gift alert", "Anna Berger Look for a gift 8 days 28 Apr"],
+  ["birthday", "Anna Berger Birthday · turns 36 22 days 12 May"],
+]) {
+  test(`acceptance check 3: Today lists a new contact's ${reminderName}`, async ({
+    page,
+    t,
+    openApp,
+  }) => {
+    await openApp(buildRecords());
 
-  await page.getByRole("button", { name: "Add contact" }).click();
-  await page.getByRole("textbox", { name: "Name", exact: true }).fill("Anna Berger");
-  await page.getByRole("button", { name: /^Birthday/ }).click();
-  await page.getByLabel("Preview date picker").fill("2000-05-12");
-  await page.getByRole("button", { name: "Done" }).click();
-  await page.getByRole("textbox", { name: "Year (optional)" }).fill("1990");
-  await page.getByRole("button", { name: "Save", exact: true }).click();
-  await expect(page.getByText(/14 days before/)).toBeVisible();
-  await page.getByRole("button", { name: "Back" }).click();
+    await addContact(page, t, "Anna Berger", "1990-05-12");
+    await getButton(page, "Back").click();
 
-  await expect(
-    page.getByRole("button", { name: "Anna Berger Look for a gift 8 days 28 Apr" }),
-  ).toBeVisible();
-  await expect(
-    page.getByRole("button", { name: "Anna Berger Birthday · turns 36 22 days 12 May" }),
-  ).toBeVisible();
-});
+    await expect(page.getByRole("button", { name: expectedRowName })).toBeVisible();
+  });
+}
 
-test("a missed birthday that is marked done leaves a second client too", async ({
+test("a missed birthday that is marked done disappears on a second client", async ({
   page,
   openApp,
   openSecondClient,

@@ -1,13 +1,10 @@
 import { buildRecords } from "@dev/builders";
-import { test } from "../support/fixtures";
-import { openDrawerEntry } from "../support/navigation";
+import { openContact, scrollToTopOfList } from "../support/contact-steps";
+import { expect, test } from "../support/fixtures";
 
 async function openCallSection(page, t, contact) {
-  await openDrawerEntry(page, t, "contacts");
-  await page.getByRole("button", { name: contact.name }).first().click();
-  await page
-    .getByRole("heading", { name: t("calls.title"), exact: true })
-    .evaluate((element) => element.scrollIntoView());
+  await openContact(page, t, contact.name);
+  await scrollToTopOfList(page.getByRole("heading", { name: t("calls.title"), exact: true }));
 }
 
 test("call section with a cycle", async ({ page, t, openApp, getSampleContact, captureScreen }) => {
@@ -41,4 +38,24 @@ test("call section of a paused contact", async ({
   await openApp(buildRecords({ contacts: [contact] }));
   await openCallSection(page, t, contact);
   await captureScreen("calls-paused");
+});
+
+test("a device that cannot make calls", async ({
+  page,
+  t,
+  openApp,
+  getSampleContact,
+  captureScreen,
+}) => {
+  const contact = getSampleContact("Anna Berger");
+  await openApp(buildRecords({ contacts: [contact] }));
+  await openCallSection(page, t, contact);
+
+  // The preview's link opener fails when it cannot redefine this property.
+  await page.evaluate(() =>
+    Reflect.defineProperty(document, "visibilityState", { value: "visible" }),
+  );
+  await page.getByRole("button", { name: t("calls.callPerson", { name: contact.name }) }).click();
+  await expect(page.getByText(t("calls.unavailable.call"))).toBeVisible();
+  await captureScreen("calls-unavailable");
 });

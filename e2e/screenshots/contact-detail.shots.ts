@@ -1,5 +1,5 @@
 import { buildContact, buildOccasion, buildRecords } from "@dev/builders";
-import { getButton, openContact } from "../support/contact-steps";
+import { deleteContactRemotely, getButton, openContact } from "../support/contact-steps";
 import { expect, test } from "../support/fixtures";
 
 test("contact", async ({ page, t, openApp, getSampleContact, captureScreen }) => {
@@ -73,4 +73,21 @@ test("contact without records", async ({ page, t, openApp, captureScreen }) => {
   await getButton(page, t("common.save")).click();
   await expect(page.getByText(t("validation.occasionTitleRequired"))).toBeVisible();
   await captureScreen("contact-detail-occasion-errors");
+});
+
+test("contact that is deleted while a note is typed", async ({
+  page,
+  t,
+  openApp,
+  captureScreen,
+}) => {
+  const contact = buildContact();
+  const account = await openApp(buildRecords({ contacts: [contact] }));
+  await openContact(page, t, contact.name);
+  await getButton(page, t("contactDetail.notes.add")).click();
+  await page.getByRole("dialog").getByRole("textbox").fill("Yoga, Tango, Jazz");
+
+  await deleteContactRemotely(account, contact.id);
+  await expect(page.getByText(t("contacts.unsavedText.title"))).toBeVisible();
+  await captureScreen("contact-detail-unsaved-text");
 });

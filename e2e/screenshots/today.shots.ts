@@ -1,19 +1,16 @@
 import { buildRecords } from "@dev/builders";
 import { createAccount } from "../support/accounts";
+import { scrollToTopOfList } from "../support/contact-steps";
 import { expect, test } from "../support/fixtures";
 import { setBirthDate } from "../support/sample-variants";
 import { signInThroughScreens } from "../support/sign-in-steps";
-
-function scrollToTop(locator) {
-  return locator.evaluate((element) => element.scrollIntoView());
-}
 
 test("Today with reminders", async ({ page, t, openApp, captureScreen }) => {
   await openApp();
   await expect(page.getByTestId("countdown-card")).toBeVisible();
   await captureScreen("today");
 
-  await scrollToTop(page.getByRole("heading", { name: t("today.sections.dueNow") }));
+  await scrollToTopOfList(page.getByRole("heading", { name: t("today.sections.dueNow") }));
   await captureScreen("today-due-now");
 
   await page
@@ -32,10 +29,10 @@ test("Today with reminders", async ({ page, t, openApp, captureScreen }) => {
 
 test("Today's upcoming reminders", async ({ page, t, openApp, captureScreen }) => {
   await openApp();
-  await scrollToTop(page.getByRole("heading", { name: t("today.sections.nextSevenDays") }));
+  await scrollToTopOfList(page.getByRole("heading", { name: t("today.sections.nextSevenDays") }));
   await captureScreen("today-upcoming");
 
-  await scrollToTop(page.getByText(t("yearAhead.teaser")));
+  await scrollToTopOfList(page.getByText(t("yearAhead.teaser")));
   await captureScreen("today-end");
 });
 
@@ -52,7 +49,7 @@ test("Today on a birthday", async ({
   await expect(page.getByTestId("confetti")).toBeVisible();
   await captureScreen("today-celebration");
 
-  await scrollToTop(page.getByRole("heading", { name: t("today.sections.belated") }));
+  await scrollToTopOfList(page.getByRole("heading", { name: t("today.sections.belated") }));
   await captureScreen("today-belated");
 
   await page.getByTestId("countdown-card").getByText(t("calls.call"), { exact: true }).click();
@@ -122,6 +119,6 @@ test("Today before the first pull", async ({
   await captureScreen("today-loading");
 
   await context.setOffline(true);
-  await expect(page.getByRole("heading", { name: t("today.firstSync.title") })).toBeVisible();
+  await expect(page.getByRole("heading", { name: t("today.firstPull.title") })).toBeVisible();
   await captureScreen("today-first-pull-offline");
 });

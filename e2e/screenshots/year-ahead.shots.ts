@@ -1,4 +1,5 @@
 import { buildRecords } from "@dev/builders";
+import { scrollToTopOfList } from "../support/contact-steps";
 import { expect, test } from "../support/fixtures";
 
 test("The year ahead", async ({ page, t, openApp, captureScreen }) => {
@@ -8,9 +9,7 @@ test("The year ahead", async ({ page, t, openApp, captureScreen }) => {
   await expect(calendarButton).toBeVisible();
   await captureScreen("year-ahead");
 
-  await page
-    .getByRole("heading", { name: /^Jun[ei] 2026/ })
-    .evaluate((element) => element.scrollIntoView());
+  await scrollToTopOfList(page.getByRole("heading", { name: /^Jun[ei] 2026/ }));
   await captureScreen("year-ahead-months");
 
   // The preview's file sharer fails without this function.

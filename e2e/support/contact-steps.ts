@@ -47,3 +47,22 @@ export async function deleteContactRemotely({ api }: Account, id: string): Promi
   const record = { record_type: "contact", id, updated_at: new Date().toISOString() } as const;
   await requireSuccess(api.PUT("/sync", { body: { changes: [{ type: "tombstone", record }] } }));
 }
+
+/** Saves a new contact from a screen that offers "Add contact", and ends on Contact detail. */
+export async function addContact(
+  page: Page,
+  t: TFunction,
+  name: string,
+  birthDate: string,
+): Promise<void> {
+  await getButton(page, t("common.noContacts.add")).click();
+  await page.getByRole("textbox", { name: t("contactEdit.name") }).fill(name);
+  await page.getByRole("button", { name: t("contactEdit.birthday") }).click();
+  await pickDate(page, t, birthDate);
+  await getButton(page, t("common.save")).click();
+  await expect(page.getByRole("heading", { name })).toBeVisible();
+}
+
+export function scrollToTopOfList(locator: Locator): Promise<void> {
+  return locator.evaluate((element) => element.scrollIntoView());
+}
