@@ -21,5 +21,6 @@ func (a *App) setUpProducts(ctx context.Context) (*httpapi.ProductHandlers, erro
 	return &httpapi.ProductHandlers{
 		Suggestions: suggestions,
 		Images:      productimage.NewService(a.pool, a.Config.ImageAllowLoopback, a.Logger),
+		Logger:      a.Logger,
 	}, nil
 }

@@ -2,6 +2,7 @@ package httpapi
 
 import (
 	"context"
+	"log/slog"
 	"net/http"
 
 	"github.com/klauspost/compress/gzhttp"
@@ -17,6 +18,7 @@ const imageCacheControl = "public, max-age=86400"
 type ProductHandlers struct {
 	Suggestions *suggestion.Service
 	Images      *productimage.Service
+	Logger      *slog.Logger
 }
 
 // SuggestProducts handles GET /products.
@@ -37,19 +39,33 @@ func (h *ProductHandlers) GetProductImage(ctx context.Context, request api.GetPr
 	if err != nil {
 		return nil, err
 	}
-	return uncompressedImageResponse{
-		Body:          image,
-		ContentType:   image.ContentType,
-		ContentLength: image.ContentLength,
-		Headers:       api.GetProductImage200ResponseHeaders{CacheControl: imageCacheControl},
+	return relayedImageResponse{
+		image: api.GetProductImage200ImageResponse{
+			Body:          image,
+			ContentType:   image.ContentType,
+			ContentLength: image.ContentLength,
+			Headers:       api.GetProductImage200ResponseHeaders{CacheControl: imageCacheControl},
+		},
+		logInterruption: func(err error) {
+			if ctx.Err() == nil {
+				h.Logger.WarnContext(ctx, "product image interrupted", "product_id", request.ProductID, "error", err)
+			}
+		},
 	}, nil
 }
 
-// uncompressedImageResponse keeps its Content-Length, by which the phone detects a download that
-// the partner interrupted and does not cache it.
-type uncompressedImageResponse api.GetProductImage200ImageResponse
+// relayedImageResponse is not compressed, so it keeps its Content-Length, by which the phone detects
+// a download that the partner interrupted and does not cache it.
+type relayedImageResponse struct {
+	image           api.GetProductImage200ImageResponse
+	logInterruption func(error)
+}
 
-func (r uncompressedImageResponse) VisitGetProductImageResponse(w http.ResponseWriter) error {
+// VisitGetProductImageResponse returns no error, because an error response would be appended to the image.
+func (r relayedImageResponse) VisitGetProductImageResponse(w http.ResponseWriter) error {
 	w.Header().Set(gzhttp.HeaderNoCompression, "true")
-	return api.GetProductImage200ImageResponse(r).VisitGetProductImageResponse(w)
+	if err := r.image.VisitGetProductImageResponse(w); err != nil {
+		r.logInterruption(err)
+	}
+	return nil
 }

@@ -82,19 +82,38 @@ func TestImageOfAnInactiveProductStaysAvailable(t *testing.T) {
 	apitest.RequireStatus(t, http.StatusOK, response)
 }
 
-func TestInterruptedDownloadFailsForTheClientToo(t *testing.T) {
-	t.Parallel()
-	server := startServerWithShop(t, func(writer http.ResponseWriter, request *http.Request) {
-		writer.Header().Set("Content-Length", strconv.Itoa(2*len(pngContent)))
-		servePNG(writer, request)
-	}, allowLoopback)
+func serveHalfOfPNG(writer http.ResponseWriter, request *http.Request) {
+	writer.Header().Set("Content-Length", strconv.Itoa(2*len(pngContent)))
+	servePNG(writer, request)
+}
+
+// downloadImage returns the bytes that arrived, and the error that ended the body.
+func downloadImage(t *testing.T, server *apitest.Server) ([]byte, error) {
+	t.Helper()
 	request, err := http.NewRequestWithContext(t.Context(), http.MethodGet, server.URL+imagePath, nil)
 	require.NoError(t, err)
-
 	response, err := http.DefaultClient.Do(request)
 	require.NoError(t, err)
 	defer response.Body.Close()
-	_, err = io.ReadAll(response.Body)
+	return io.ReadAll(response.Body)
+}
+
+func TestInterruptedDownloadFailsForTheClientToo(t *testing.T) {
+	t.Parallel()
+	server := startServerWithShop(t, serveHalfOfPNG, allowLoopback)
+
+	_, err := downloadImage(t, server)
 
 	assert.ErrorIs(t, err, io.ErrUnexpectedEOF)
+}
+
+func TestInterruptedDownloadIsLoggedAsAWarning(t *testing.T) {
+	t.Parallel()
+	server := startServerWithShop(t, serveHalfOfPNG, allowLoopback)
+
+	_, err := downloadImage(t, server)
+
+	require.Error(t, err)
+	assert.Contains(t, server.ReadLog(), `level=WARN msg="product image interrupted"`)
+	assert.NotContains(t, server.ReadLog(), "level=ERROR")
 }
