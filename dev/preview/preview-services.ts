@@ -1,4 +1,3 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
 import { randomUUID } from "expo-crypto";
 import type { AppServices } from "@/services/app-services";
 import { nativeClipboard } from "@/services/platform/clipboard";
@@ -7,6 +6,7 @@ import { nativeDevice } from "@/services/platform/device";
 import type { FileSharer } from "@/services/platform/file-sharer";
 import type { NetworkMonitor } from "@/services/platform/network-monitor";
 import { openNativeSocket } from "@/services/platform/socket";
+import { nativeKeyValueStorage } from "@/services/storage/native-key-value-storage";
 import { getApiUrl } from "../api-url";
 import type { FakePushGateway } from "../fakes/fake-push-gateway";
 import { createFakeTokenStorage } from "../fakes/fake-token-storage";
@@ -44,8 +44,8 @@ export function createPreviewServices(): AppServices & { pushGateway: FakePushGa
     fetch: (request) => fetch(request),
     openSocket: openNativeSocket,
     networkMonitor: browserNetworkMonitor,
-    keyValueStorage: AsyncStorage,
-    tokenStorage: createFakeTokenStorage(AsyncStorage),
+    keyValueStorage: nativeKeyValueStorage,
+    tokenStorage: createFakeTokenStorage(nativeKeyValueStorage),
     clock: systemClock,
     generateId: randomUUID,
     device: nativeDevice,

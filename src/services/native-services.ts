@@ -1,4 +1,3 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
 import { randomUUID } from "expo-crypto";
 import { Appearance } from "react-native";
 import { nativeAddressBook } from "./address-book/native-address-book";
@@ -15,6 +14,7 @@ import { nativeHaptics } from "./platform/haptics";
 import { nativeLinkOpener } from "./platform/link-opener";
 import { createNativeNetworkMonitor } from "./platform/network-monitor";
 import { openNativeSocket } from "./platform/socket";
+import { nativeKeyValueStorage } from "./storage/native-key-value-storage";
 import { nativeTokenStorage } from "./storage/token-storage";
 
 interface NativeServiceOptions {
@@ -23,13 +23,12 @@ interface NativeServiceOptions {
 }
 
 export function createNativeServices(options: NativeServiceOptions): AppServices {
-  const apiUrl = options.apiUrl.replace(/\/$/, "");
   return {
-    apiUrl,
+    apiUrl: options.apiUrl.replace(/\/$/, ""),
     fetch: (request) => fetch(request),
     openSocket: openNativeSocket,
-    networkMonitor: createNativeNetworkMonitor(apiUrl),
-    keyValueStorage: AsyncStorage,
+    networkMonitor: createNativeNetworkMonitor(),
+    keyValueStorage: nativeKeyValueStorage,
     tokenStorage: nativeTokenStorage,
     clock: systemClock,
     generateId: randomUUID,

@@ -1,12 +1,11 @@
 import NetInfo from "@react-native-community/netinfo";
 import { createNativeNetworkMonitor } from "./network-monitor";
 
-const API_URL = "https://api.dearday.example";
+it("turns off the reachability requests", () => {
+  createNativeNetworkMonitor();
 
-it("points the reachability check at the API", () => {
-  createNativeNetworkMonitor(API_URL);
-
-  expect(NetInfo.configure).toHaveBeenCalledWith({ reachabilityUrl: `${API_URL}/health` });
+  const [configuration] = NetInfo.configure.mock.lastCall;
+  expect(configuration.reachabilityShouldRun()).toBe(false);
 });
 
 it.each([
@@ -15,7 +14,7 @@ it.each([
   [false, false],
 ])("reports isConnected %s as isOnline %s", (isConnected, expected) => {
   const listener = jest.fn();
-  createNativeNetworkMonitor(API_URL).subscribe(listener);
+  createNativeNetworkMonitor().subscribe(listener);
   const [emitState] = NetInfo.addEventListener.mock.lastCall;
 
   emitState({ isConnected });

@@ -5,9 +5,9 @@ export interface NetworkMonitor {
   subscribe(listener: (isOnline: boolean) => void): () => void;
 }
 
-export function createNativeNetworkMonitor(apiUrl: string): NetworkMonitor {
-  // Without reachabilityUrl, NetInfo polls a Google host on iOS.
-  NetInfo.configure({ reachabilityUrl: `${apiUrl}/health` });
+export function createNativeNetworkMonitor(): NetworkMonitor {
+  // On iOS NetInfo otherwise polls a Google host for isInternetReachable, which the app does not read.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
   return {
     // isConnected is null while the state is unknown, which counts as online.
     subscribe: (listener) =>
