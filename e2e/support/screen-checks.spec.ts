@@ -2,9 +2,10 @@ import { expect, test } from "@playwright/test";
 import { findAccessibilityViolations, findHorizontalOverflow } from "./screen-checks";
 
 const LONG_WORD = "Nahrungsmittelunverträglichkeiten";
+const SWIPED_STYLE = "transform: translateX(-64px)";
 
 function buildPage(body: string): string {
-  return `<!doctype html><html lang="en"><title>Test</title><main style="overflow: hidden">${body}</main>`;
+  return `<!doctype html><html lang="en"><title>Test</title><main style="position: relative; overflow: hidden">${body}</main>`;
 }
 
 const OVERFLOW_CASES = [
@@ -29,15 +30,39 @@ const OVERFLOW_CASES = [
     expected: [],
   },
   {
+    name: "reports a box with an ellipsis that crosses the viewport's edge",
+    style: "width: 600px; overflow: hidden; text-overflow: ellipsis",
+    expected: [`<p> ${LONG_WORD}`],
+  },
+  {
     name: "accepts a row that is swiped to the left",
-    style: "transform: translateX(-64px)",
+    rowStyle: SWIPED_STYLE,
     expected: [],
+  },
+  {
+    name: "reports clipped text in a swiped row",
+    rowStyle: SWIPED_STYLE,
+    style: "width: 100px; overflow: hidden",
+    expected: [`<p> ${LONG_WORD}`],
+  },
+  {
+    name: "reports text of a swiped row that crosses the right edge",
+    rowStyle: SWIPED_STYLE,
+    style: "width: 600px",
+    expected: [`<p> ${LONG_WORD}`],
+  },
+  {
+    name: "reports a narrow box that is moved across the left edge",
+    rowStyle: `${SWIPED_STYLE}; width: 300px`,
+    expected: [`<p> ${LONG_WORD}`],
   },
 ];
 
-for (const { name, style, expected } of OVERFLOW_CASES) {
+for (const { name, rowStyle = "", style = "", expected } of OVERFLOW_CASES) {
   test(name, async ({ page }) => {
-    await page.setContent(buildPage(`<p style="${style}">${LONG_WORD}</p>`));
+    await page.setContent(
+      buildPage(`<div style="${rowStyle}"><p style="${style}">${LONG_WORD}</p></div>`),
+    );
 
     expect(await findHorizontalOverflow(page)).toEqual(expected);
   });

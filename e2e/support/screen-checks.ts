@@ -28,7 +28,8 @@ export async function findAccessibilityViolations(page: Page): Promise<string[]>
 
 /**
  * Describes each text or control that crosses a side of the viewport, and each text that is wider
- * than its box. Horizontal scroll views, swiped rows and text with an ellipsis overflow by design.
+ * than its box. The content of a horizontal scroll view or of a box with an ellipsis overflows by
+ * design, and a swiped row crosses the left side.
  */
 export function findHorizontalOverflow(page: Page): Promise<string[]> {
   return page.evaluate(() => {
@@ -50,34 +51,43 @@ export function findHorizontalOverflow(page: Page): Promise<string[]> {
       return isVisible && !element.closest("[aria-hidden=true], [inert]");
     }
 
-    function allowsOverflow(element: Element | null): boolean {
-      if (!element) {
-        return false;
-      }
-      const { overflowX, textOverflow, transform } = getComputedStyle(element);
-      const isScrollable = overflowX === "auto" || overflowX === "scroll";
-      const isSwipedLeft = new DOMMatrix(transform).e < 0;
+    function listAncestors({ parentElement }: Element): HTMLElement[] {
+      return parentElement ? [parentElement, ...listAncestors(parentElement)] : [];
+    }
+
+    function allowsWideContent(element: Element): boolean {
+      const { overflowX, textOverflow } = getComputedStyle(element);
+      return overflowX === "auto" || overflowX === "scroll" || textOverflow === "ellipsis";
+    }
+
+    function isSwipedRow(element: HTMLElement): boolean {
+      const container = element.offsetParent;
+      const isMovedLeft = new DOMMatrix(getComputedStyle(element).transform).e < 0;
       return (
-        isScrollable ||
-        isSwipedLeft ||
-        textOverflow === "ellipsis" ||
-        allowsOverflow(element.parentElement)
+        isMovedLeft &&
+        container?.clientWidth === element.offsetWidth &&
+        getComputedStyle(container).overflowX === "hidden"
       );
     }
 
-    function isOverflowing(element: Element): boolean {
+    function crossesEdge(element: Element, edgeX: number): boolean {
       const { left, right } = element.getBoundingClientRect();
-      const crossesViewportEdge = [0, viewportWidth].some(
-        (edge) => left < edge - TOLERANCE_PX && right > edge + TOLERANCE_PX,
-      );
-      const isWiderThanBox =
-        hasOwnText(element) && element.scrollWidth > element.clientWidth + TOLERANCE_PX;
-      return crossesViewportEdge || isWiderThanBox;
+      return left < edgeX - TOLERANCE_PX && right > edgeX + TOLERANCE_PX;
+    }
+
+    function isOverflowing(element: Element): boolean {
+      const ancestors = listAncestors(element);
+      if (ancestors.some(allowsWideContent)) return false;
+      if (crossesEdge(element, viewportWidth)) return true;
+      if (crossesEdge(element, 0) && !ancestors.some(isSwipedRow)) return true;
+
+      const hasWideContent = element.scrollWidth > element.clientWidth + TOLERANCE_PX;
+      return hasOwnText(element) && hasWideContent && !allowsWideContent(element);
     }
 
     const descriptions = [...document.body.querySelectorAll("*")]
       .filter((element) => hasOwnText(element) || element.matches(CONTROL_SELECTOR))
-      .filter((element) => isShown(element) && isOverflowing(element) && !allowsOverflow(element))
+      .filter((element) => isShown(element) && isOverflowing(element))
       .map(
         (element) =>
           `<${element.localName}> ${element.ariaLabel ?? element.textContent?.slice(0, 80)}`,
