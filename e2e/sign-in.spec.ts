@@ -1,11 +1,10 @@
 import { buildContact, buildRecords } from "@dev/builders";
-import { allocateEmail, createAccount, resetCodeLimits } from "./support/accounts";
+import { allocateEmail, createAccount, getWrongCode, resetCodeLimits } from "./support/accounts";
 import { expect, test } from "./support/fixtures";
 import { openDrawerEntry } from "./support/navigation";
 import {
   enterCode,
   finishOnboarding,
-  getWrongCode,
   signInThroughScreens,
   submitEmail,
 } from "./support/sign-in-steps";

@@ -1,6 +1,6 @@
 import { buildContact, buildGift, buildNote, buildOccasion, buildRecords } from "@dev/builders";
 import { getCatalogId, SHOP_PRODUCTS } from "@dev/shop/shop-products";
-import { PLACEHOLDER_YEAR } from "@/logic/birthdays";
+import { getBirthFields, PLACEHOLDER_YEAR } from "@/logic/birthdays";
 import { addDays, getNextOccurrence, getOccurrenceInYear, parseDate } from "@/logic/dates";
 import type { Contact, Gift, Occasion, Records } from "@/logic/records";
 import { DEMO_FAMILY } from "./demo-family";
@@ -78,17 +78,11 @@ function buildDemoContact(
   return buildContact({
     id,
     ...contact,
-    ...(birthday && buildBirthFields(birthday, today)),
+    ...(birthday && getBirthFields(resolveDate(birthday, today))),
     call_frequency_days: calls?.frequencyDays ?? null,
     last_called_at: calls ? addDays(today, -calls.daysAgo) : null,
     created_at: getPastTimestamp(today, 400),
   });
-}
-
-function buildBirthFields(birthday: DemoDate, today: string): Partial<Contact> {
-  const { date, has_year } = resolveDate(birthday, today);
-  const { year, month, day } = parseDate(date);
-  return { birth_day: day, birth_month: month, birth_year: has_year ? year : null };
 }
 
 function buildDemoGift({ title, status }: DemoGift, birthday: Occasion, today: string): Gift {

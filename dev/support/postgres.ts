@@ -59,16 +59,21 @@ export async function queryDatabase<TRow extends QueryResultRow>(
   }
 }
 
+/** Runs `sql` on the server of `databaseUrl`, without connecting to that database. */
+export async function runMaintenanceStatement(databaseUrl: string, sql: string): Promise<void> {
+  await queryDatabase(replaceDatabaseName(databaseUrl, MAINTENANCE_DATABASE_NAME), sql);
+}
+
 export async function createDatabase(databaseUrl: string): Promise<void> {
-  await queryDatabase(
-    replaceDatabaseName(databaseUrl, MAINTENANCE_DATABASE_NAME),
+  await runMaintenanceStatement(
+    databaseUrl,
     `CREATE DATABASE ${getQuotedDatabaseName(databaseUrl)} TEMPLATE template0 ENCODING 'UTF8'`,
   );
 }
 
 export async function dropDatabase(databaseUrl: string): Promise<void> {
-  await queryDatabase(
-    replaceDatabaseName(databaseUrl, MAINTENANCE_DATABASE_NAME),
+  await runMaintenanceStatement(
+    databaseUrl,
     `DROP DATABASE ${getQuotedDatabaseName(databaseUrl)} WITH (FORCE)`,
   );
 }

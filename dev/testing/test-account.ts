@@ -26,12 +26,7 @@ export function createTestAccount(records: Partial<Records> = {}): TestAccount {
     server,
     getStored: () => server.getAccount(TEST_EMAIL),
     async signInPhone(overrides) {
-      const phone = await startTestPhone({
-        clock,
-        fetch: server.fetch,
-        openSocket: () => ({ send() {}, close() {} }),
-        ...overrides,
-      });
+      const phone = await startTestPhone({ clock, fetch: server.fetch, ...overrides });
       await phone.signIn(TEST_EMAIL);
       return phone;
     },

@@ -30,11 +30,13 @@ export interface TestPhone extends AppStores {
   restart(): Promise<TestPhone>;
 }
 
+/** The phone gets no live updates unless `overrides` has an `openSocket`. */
 export async function startTestPhone(
-  overrides: Pick<StoreServices, "fetch" | "openSocket" | "clock"> & Partial<TestPhoneServices>,
+  overrides: Pick<StoreServices, "fetch" | "clock"> & Partial<TestPhoneServices>,
 ): Promise<TestPhone> {
   const services: TestPhoneServices = {
     apiUrl: "http://api.test",
+    openSocket: () => ({ send() {}, close() {} }),
     keyValueStorage: createFakeKeyValueStorage(),
     tokenStorage: createFakeTokenStorage(),
     networkMonitor: createFakeNetworkMonitor(),

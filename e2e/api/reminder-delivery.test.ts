@@ -90,12 +90,7 @@ async function startAccount(gateway = createFakePushGateway()) {
     getInstant(START_DATE, "12:00"),
   );
   onTestFinished(server.stop);
-  const services = {
-    apiUrl: server.url,
-    clock: server,
-    fetch,
-    openSocket: () => ({ send() {}, close() {} }),
-  };
+  const services = { apiUrl: server.url, clock: server, fetch };
   const phone = startScheduler(await startTestPhone(services), gateway);
 
   await phone.api.requestCode({ email: EMAIL });

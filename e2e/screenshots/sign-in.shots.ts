@@ -1,8 +1,7 @@
-import { allocateEmail } from "../support/accounts";
+import { allocateEmail, getWrongCode } from "../support/accounts";
 import { expect, test } from "../support/fixtures";
 import {
   enterCode,
-  getWrongCode,
   signInThroughScreens,
   submitDisplayName,
   submitEmail,

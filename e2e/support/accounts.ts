@@ -25,6 +25,11 @@ export function allocateEmail(): string {
   return `mara${emailCount}@example.com`;
 }
 
+/** Returns six digits that differ from `code`. */
+export function getWrongCode(code: string): string {
+  return code === "000000" ? "111111" : "000000";
+}
+
 /** Creates an API client that has a forwarded-for address of its own. */
 export function createTestClient(apiUrl: string, token?: string): RawApiClient {
   return createRawApiClient(

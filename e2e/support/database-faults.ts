@@ -1,4 +1,4 @@
-import { getDatabaseUrl, queryDatabase, replaceDatabaseName } from "@dev/support/postgres";
+import { runMaintenanceStatement } from "@dev/support/postgres";
 import { Client, escapeIdentifier } from "pg";
 import { onTestFinished, vi } from "vitest";
 import type { Stack } from "./stack";
@@ -55,18 +55,22 @@ export async function createBackup({ database, server }: Stack): Promise<() => P
 
   // Unlike pg_dump, a template copy needs no client programs, but it allows no open connection.
   await server.stop();
-  await runMaintenance(`CREATE DATABASE ${backupName} TEMPLATE ${databaseName}`);
-  onTestFinished(() => runMaintenance(`DROP DATABASE IF EXISTS ${backupName}`));
+  await runMaintenanceStatement(
+    database.url,
+    `CREATE DATABASE ${backupName} TEMPLATE ${databaseName}`,
+  );
+  onTestFinished(() =>
+    runMaintenanceStatement(database.url, `DROP DATABASE IF EXISTS ${backupName}`),
+  );
   await server.restart();
 
   return async () => {
     await server.stop();
     await database.drop();
-    await runMaintenance(`ALTER DATABASE ${backupName} RENAME TO ${databaseName}`);
+    await runMaintenanceStatement(
+      database.url,
+      `ALTER DATABASE ${backupName} RENAME TO ${databaseName}`,
+    );
     await server.restart();
   };
-}
-
-async function runMaintenance(sql: string): Promise<void> {
-  await queryDatabase(replaceDatabaseName(getDatabaseUrl(), "postgres"), sql);
 }

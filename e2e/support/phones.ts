@@ -3,6 +3,7 @@ import { requireSuccess } from "@dev/support/api-client";
 import { waitForState } from "@dev/support/wait-for-state";
 import { startTestPhone, type TestPhone, type TestPhoneServices } from "@dev/testing/test-phone";
 import type { Edit, Records } from "@/logic/records";
+import { systemClock } from "@/services/platform/clock";
 import { buildSnapshot } from "@/services/sync/snapshot";
 import type { SyncStatus } from "@/stores/sync-store";
 import { type Account, createTestClient, pullAllChanges, resetCodeLimits } from "./accounts";
@@ -25,8 +26,7 @@ export async function startPhone(
   const phone = await startTestPhone({
     apiUrl: stack.server.url,
     fetch: sendRequest,
-    openSocket: () => ({ send() {}, close() {} }),
-    clock: { getTime: Date.now },
+    clock: systemClock,
     ...overrides,
   });
   await signInPhone(stack, phone, email);

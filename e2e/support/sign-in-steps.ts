@@ -13,11 +13,6 @@ export async function enterCode(page: Page, t: TFunction, code: string): Promise
   await page.getByRole("textbox", { name: t("auth.code.label") }).fill(code);
 }
 
-/** Returns six digits that differ from `code`. */
-export function getWrongCode(code: string): string {
-  return code === "000000" ? "111111" : "000000";
-}
-
 /** Signs in from the Welcome screen with the code from the real mail. */
 export async function signInThroughScreens(
   page: Page,

@@ -1,11 +1,8 @@
 import { expect, it } from "vitest";
 import { SETTINGS_ID } from "@/logic/records";
 import type { Schemas } from "@/services/api/api";
+import { getWrongCode } from "../../support/accounts";
 import { type ContractClient, readOutcome } from "./contract-client";
-
-function getWrongCode(code: string): string {
-  return code === "000000" ? "111111" : "000000";
-}
 
 export function defineAuthTests({ createApi, requestCode, signIn }: ContractClient): void {
   function verifyCode(body: Schemas["VerifyRequest"]) {
