@@ -34,4 +34,7 @@ module.exports = {
   projects: [createProject("ios"), createProject("android")],
   // With an empty cache, the first test of a file also transpiles React Native's lazy imports.
   testTimeout: 120_000,
+  // On two cores the default is a single process, whose heap grows with every test file.
+  maxWorkers: "100%",
+  workerIdleMemoryLimit: "1GB",
 };
