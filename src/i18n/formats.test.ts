@@ -7,8 +7,8 @@ afterEach(() => {
 
 describe("FORMATS", () => {
   it.each([
-    ["en", "Saturday, 25 April"],
-    ["de", "Samstag, 25. April"],
+    ["en", "Saturday, 25\u00a0April"],
+    ["de", "Samstag, 25.\u00a0April"],
   ])("writes a weekday and date in %s", (locale, expected) => {
     expect(FORMATS[locale].formatWeekdayDayMonth("2026-04-25")).toBe(expected);
   });
@@ -39,6 +39,6 @@ describe("FORMATS", () => {
     vi.resetModules();
     const reloadedModule = await import("./formats");
 
-    expect(reloadedModule.FORMATS.en.formatFullDate("1990-05-12")).toBe("12 May 1990");
+    expect(reloadedModule.FORMATS.en.formatFullDate("1990-05-12")).toBe("12\u00a0May 1990");
   });
 });

@@ -1,13 +1,16 @@
 import type { Locale } from "@/logic/records";
 
-/** Each date parameter is a YYYY-MM-DD calendar date. The examples are English. */
+/**
+ * Each date parameter is a YYYY-MM-DD calendar date. A no-break space joins a day and its month.
+ * The examples are English.
+ */
 export interface Formats {
   languageTag: string;
   /** "12 May 1990" */
   formatFullDate(date: string): string;
   /** "25 April" */
   formatDayMonth(date: string): string;
-  /** "25 Apr", with a no-break space */
+  /** "25 Apr" */
   formatShortDayMonth(date: string): string;
   /** "Saturday, 25 April" */
   formatWeekdayDayMonth(date: string): string;
@@ -36,22 +39,25 @@ function createDateFormatter(
   return (date) => format.format(Date.parse(date));
 }
 
+function createDayMonthFormatter(
+  languageTag: string,
+  options: Pick<Intl.DateTimeFormatOptions, "month" | "year">,
+): (date: string) => string {
+  const formatDate = createDateFormatter(languageTag, { ...options, day: "numeric" });
+  return (date) => formatDate(date).replace(" ", NO_BREAK_SPACE);
+}
+
 function createFormats(languageTag: string): Formats {
   const formatWeekday = createDateFormatter(languageTag, { weekday: "long" });
-  const formatDayMonth = createDateFormatter(languageTag, { day: "numeric", month: "long" });
-  const formatShortDate = createDateFormatter(languageTag, { day: "numeric", month: "short" });
+  const formatDayMonth = createDayMonthFormatter(languageTag, { month: "long" });
   const priceFormat = new Intl.NumberFormat(languageTag, { style: "currency", currency: "EUR" });
   const centsFormat = new Intl.NumberFormat(languageTag, { minimumFractionDigits: 2 });
   const numberFormat = new Intl.NumberFormat(languageTag);
   return {
     languageTag,
-    formatFullDate: createDateFormatter(languageTag, {
-      day: "numeric",
-      month: "long",
-      year: "numeric",
-    }),
+    formatFullDate: createDayMonthFormatter(languageTag, { month: "long", year: "numeric" }),
     formatDayMonth,
-    formatShortDayMonth: (date) => formatShortDate(date).replace(" ", NO_BREAK_SPACE),
+    formatShortDayMonth: createDayMonthFormatter(languageTag, { month: "short" }),
     formatWeekdayDayMonth: (date) => `${formatWeekday(date)}, ${formatDayMonth(date)}`,
     formatShortWeekday: createDateFormatter(languageTag, { weekday: "short" }),
     formatShortMonth: createDateFormatter(languageTag, { month: "short" }),

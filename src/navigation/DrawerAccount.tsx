@@ -27,7 +27,7 @@ function getStatusText(t: TFunction, { status, pendingCount, rejectedChanges }: 
   }
   const statusText = t(`common.syncStatus.${status}`);
   if (status === "saving" || pendingCount === 0) return statusText;
-  return `${statusText} · ${t("common.syncStatus.pending", { count: pendingCount })}`;
+  return `${statusText}\n${t("common.syncStatus.pending", { count: pendingCount })}`;
 }
 
 interface DrawerAccountProps {

@@ -1,8 +1,11 @@
 import { advanceTimers, renderComponent } from "@dev/testing/render-component";
+import { SAFE_AREA_INSETS } from "@dev/testing/screen-metrics";
 import { fireEvent, screen } from "@testing-library/react-native";
 import { AccessibilityInfo } from "react-native";
 import { Button } from "@/components/ui/Button";
+import { ScreenFooter } from "@/components/ui/ScreenFooter";
 import { useSnackbar } from "@/hooks/use-snackbar";
+import { SCREEN_PADDING } from "@/theme/metrics";
 
 const TEXT = "Note deleted";
 
@@ -60,6 +63,28 @@ describe("the snackbar", () => {
     firePress("Delete");
 
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(TEXT);
+  });
+
+  it("stays above the home indicator", () => {
+    showMessage();
+
+    expect(screen.getByTestId("snackbar")).toHaveStyle({
+      bottom: SAFE_AREA_INSETS.bottom + SCREEN_PADDING,
+    });
+  });
+
+  it("stays above a screen's footer", () => {
+    const layout = { height: 160 };
+    renderComponent(
+      <ScreenFooter>
+        <DeleteButton />
+      </ScreenFooter>,
+    );
+    fireEvent(screen.getByTestId("screen-footer"), "layout", { nativeEvent: { layout } });
+
+    firePress("Delete");
+
+    expect(screen.getByTestId("snackbar")).toHaveStyle({ bottom: layout.height + SCREEN_PADDING });
   });
 
   it("runs its action", () => {

@@ -4,6 +4,7 @@ import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Snackbar } from "@/components/ui/Snackbar";
 import { SnackbarContext, SnackbarErrorContext, type SnackbarMessage } from "@/hooks/use-snackbar";
+import { SnackbarOffsetContext } from "@/hooks/use-snackbar-offset";
 import { useStores } from "@/hooks/use-stores";
 
 const VISIBLE_DURATION_MS = 6000;
@@ -12,6 +13,7 @@ export function SnackbarProvider({ children }: { children: ReactNode }): ReactNo
   const insets = useSafeAreaInsets();
   const { subscribeToAccountCleared } = useStores();
   const [message, setMessage] = useState<SnackbarMessage | null>(null);
+  const [offset, setOffset] = useState(0);
 
   // An Undo action must not write one account's records into the next.
   useEffect(() => subscribeToAccountCleared(() => setMessage(null)), [subscribeToAccountCleared]);
@@ -26,10 +28,12 @@ export function SnackbarProvider({ children }: { children: ReactNode }): ReactNo
   return (
     <SnackbarContext value={setMessage}>
       <SnackbarErrorContext value={message?.isError ? message.text : undefined}>
-        {children}
+        <SnackbarOffsetContext value={setOffset}>{children}</SnackbarOffsetContext>
       </SnackbarErrorContext>
       <KeyboardStickyView offset={{ opened: insets.bottom }} style={styles.layer}>
-        {message && <Snackbar message={message} onDismiss={() => setMessage(null)} />}
+        {message && (
+          <Snackbar message={message} offset={offset} onDismiss={() => setMessage(null)} />
+        )}
       </KeyboardStickyView>
     </SnackbarContext>
   );

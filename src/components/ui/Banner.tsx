@@ -4,7 +4,8 @@ import { useAnnouncement } from "@/hooks/use-announcement";
 import { SPACE } from "@/theme/metrics";
 import { useTheme } from "@/theme/use-theme";
 import { Card } from "./Card";
-import { Icon, type IconName } from "./Icon";
+import { FirstLineIcon } from "./FirstLineIcon";
+import type { IconName } from "./Icon";
 import { LinkButton } from "./LinkButton";
 import { ThemedText } from "./ThemedText";
 
@@ -28,7 +29,7 @@ export function Banner({ severity, icon, title, message, action }: BannerProps):
   useAnnouncement(isError ? title : undefined);
   return (
     <Card style={[styles.banner, { borderColor: colors[SEVERITY_COLORS[severity].border] }]}>
-      <Icon name={icon} color={SEVERITY_COLORS[severity].icon} />
+      <FirstLineIcon name={icon} color={SEVERITY_COLORS[severity].icon} />
       <View style={styles.text}>
         <ThemedText variant="smallStrong" role={isError ? "alert" : undefined}>
           {title}

@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import type { ColorName } from "@/theme/colors";
 import { ICON_SIZE } from "@/theme/metrics";
-import { MAX_FONT_SCALES, TEXT_STYLES } from "@/theme/typography";
-import { Icon, type IconName } from "./Icon";
+import { FirstLineIcon } from "./FirstLineIcon";
+import type { IconName } from "./Icon";
 import { ThemedText } from "./ThemedText";
 
 interface IconLabelProps {
@@ -20,13 +20,9 @@ export function IconLabel({
   color = "textSecondary",
   iconColor = color,
 }: IconLabelProps): ReactNode {
-  const { fontScale } = useWindowDimensions();
-  const lineHeight = TEXT_STYLES.small.lineHeight * Math.min(fontScale, MAX_FONT_SCALES.small);
   return (
     <View style={styles.row}>
-      <View style={[styles.icon, { height: lineHeight }]}>
-        <Icon name={icon} color={iconColor} size={ICON_SIZE.small} />
-      </View>
+      <FirstLineIcon name={icon} color={iconColor} size={ICON_SIZE.small} />
       <ThemedText variant="small" color={color} style={styles.label}>
         {label}
       </ThemedText>
@@ -36,6 +32,5 @@ export function IconLabel({
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", gap: 6 },
-  icon: { justifyContent: "center" },
   label: { flexShrink: 1 },
 });

@@ -51,6 +51,7 @@ const styles = StyleSheet.create({
     gap: SPACE.sm,
     minHeight: MIN_TOUCH_SIZE,
     maxWidth: "100%",
+    paddingVertical: SPACE.sm,
   },
   label: { flexShrink: 1 },
 });

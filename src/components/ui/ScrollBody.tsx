@@ -1,7 +1,6 @@
 import { type ComponentProps, type ReactNode, useState } from "react";
 import { StyleSheet } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useBottomPadding } from "@/hooks/use-bottom-padding";
 import { useScrollEdges } from "@/hooks/use-scroll-edges";
 import { SCREEN_PADDING, SPACE } from "@/theme/metrics";
@@ -20,7 +19,6 @@ export function ScrollBody({
   onScroll,
   ...viewProps
 }: ScrollBodyProps): ReactNode {
-  const insets = useSafeAreaInsets();
   const bottomPadding = useBottomPadding();
   const [footerHeight, setFooterHeight] = useState(0);
   const { hasContentAbove, hasContentBelow, scrollProps } = useScrollEdges();
@@ -44,10 +42,7 @@ export function ScrollBody({
         {...viewProps}
       />
       {footer && (
-        <ScreenFooter
-          hasDivider={hasContentBelow}
-          onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height - insets.bottom)}
-        >
+        <ScreenFooter hasDivider={hasContentBelow} onHeightChange={setFooterHeight}>
           {footer}
         </ScreenFooter>
       )}

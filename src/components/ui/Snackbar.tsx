@@ -9,17 +9,20 @@ import { ColorSchemeContext, useTheme } from "@/theme/use-theme";
 import { LinkButton } from "./LinkButton";
 import { ThemedText } from "./ThemedText";
 
-// Keeps the snackbar above a floating button or a screen's footer.
-const BOTTOM_OFFSET = 84;
-
 interface SnackbarProps {
   message: SnackbarMessage;
+  /** The height of a footer or floating button to stay above. */
+  offset: number;
   onDismiss: () => void;
 }
 
-export function Snackbar({ message: { text, action }, onDismiss }: SnackbarProps): ReactNode {
+export function Snackbar({
+  message: { text, action },
+  offset,
+  onDismiss,
+}: SnackbarProps): ReactNode {
   const invertedScheme = useTheme().colorScheme === "dark" ? "light" : "dark";
-  const bottom = useBottomPadding() + BOTTOM_OFFSET;
+  const bottom = useBottomPadding() + offset;
 
   function runAction(): void {
     onDismiss();
@@ -28,6 +31,7 @@ export function Snackbar({ message: { text, action }, onDismiss }: SnackbarProps
 
   return (
     <Animated.View
+      testID="snackbar"
       role="status"
       entering={FadeInDown.duration(DURATION_MS.medium)}
       exiting={FadeOut.duration(DURATION_MS.short)}

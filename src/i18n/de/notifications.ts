@@ -13,7 +13,7 @@ export const notifications: Translations["notifications"] = {
         "Dieses Handy kann dich nicht erinnern. Erlaube in seinen Einstellungen Mitteilungen von Dearday.",
     },
     undetermined: {
-      title: "Mitteilungen sind noch nicht an",
+      title: "Noch keine Mitteilungen",
       message: "Schalte sie ein, dann meldet sich dieses Handy, wenn ein Anlass näher rückt.",
     },
     allow: "Mitteilungen einschalten",
@@ -22,8 +22,7 @@ export const notifications: Translations["notifications"] = {
     title: "Nächste Mitteilung",
     unscheduledTitle: "Nächste Erinnerung",
     emptyTitle: "Noch steht nichts an",
-    emptyMessage:
-      "Trage bei einem Kontakt einen Geburtstag ein oder lass dich an Anrufe erinnern. Das siehst du dann hier.",
+    emptyMessage: "Trage bei einem Kontakt einen Geburtstag ein oder lass dich an Anrufe erinnern.",
   },
   coverage: {
     title: "Auf diesem Handy",

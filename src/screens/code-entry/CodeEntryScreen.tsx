@@ -37,6 +37,11 @@ function getCodeRejection(t: TFunction, error: Error | null): CodeRejection | nu
   return { message: t("auth.code.invalid", { count }), requiresNewCode: count === 0 };
 }
 
+/** The zero-width space lets a long address wrap before the "@" instead of inside the domain. */
+function addBreakOpportunity(email: string): string {
+  return email.replace("@", "\u200b@");
+}
+
 export function CodeEntryScreen({ route }: StackScreenProps<"CodeEntry">): ReactNode {
   const { email } = route.params;
   const { t } = useTranslation();
@@ -94,7 +99,8 @@ export function CodeEntryScreen({ route }: StackScreenProps<"CodeEntry">): React
       <ScrollBody contentContainerStyle={styles.content}>
         {!isNarrow && <IconCircle icon="mail" />}
         <IntroHeading title={t("auth.code.title")}>
-          {t("auth.code.sentTo")} <ThemedText variant="bodyStrong">{email}</ThemedText>
+          {t("auth.code.sentTo")}{" "}
+          <ThemedText variant="bodyStrong">{addBreakOpportunity(email)}</ThemedText>
         </IntroHeading>
         <View style={styles.form}>
           <CodeInput

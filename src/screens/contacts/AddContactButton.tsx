@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { IconButton } from "@/components/ui/IconButton";
 import { useBottomPadding } from "@/hooks/use-bottom-padding";
+import { useSnackbarOffset } from "@/hooks/use-snackbar-offset";
 import { applyOpacity } from "@/theme/colors";
 import { RADIUS, SCREEN_PADDING, SPACE } from "@/theme/metrics";
 import { useTheme } from "@/theme/use-theme";
@@ -16,6 +17,7 @@ export function AddContactButton(): ReactNode {
   const navigation = useNavigation();
   const bottom = useBottomPadding();
   const boxShadow = `0 6px 18px ${applyOpacity(colors.accent, 0.4)}`;
+  useSnackbarOffset(ADD_BUTTON_SIZE + SPACE.md);
   return (
     <IconButton
       icon="add"
