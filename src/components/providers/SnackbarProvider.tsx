@@ -1,7 +1,5 @@
 import { type ReactNode, useEffect, useState } from "react";
-import { AccessibilityInfo, StyleSheet } from "react-native";
-import { KeyboardStickyView } from "react-native-keyboard-controller";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { AccessibilityInfo } from "react-native";
 import { Snackbar } from "@/components/ui/Snackbar";
 import { SnackbarContext, SnackbarErrorContext, type SnackbarMessage } from "@/hooks/use-snackbar";
 import { SnackbarOffsetContext } from "@/hooks/use-snackbar-offset";
@@ -10,7 +8,6 @@ import { useStores } from "@/hooks/use-stores";
 const VISIBLE_DURATION_MS = 6000;
 
 export function SnackbarProvider({ children }: { children: ReactNode }): ReactNode {
-  const insets = useSafeAreaInsets();
   const { subscribeToAccountCleared } = useStores();
   const [message, setMessage] = useState<SnackbarMessage | null>(null);
   const [offset, setOffset] = useState(0);
@@ -30,15 +27,7 @@ export function SnackbarProvider({ children }: { children: ReactNode }): ReactNo
       <SnackbarErrorContext value={message?.isError ? message.text : undefined}>
         <SnackbarOffsetContext value={setOffset}>{children}</SnackbarOffsetContext>
       </SnackbarErrorContext>
-      <KeyboardStickyView offset={{ opened: insets.bottom }} style={styles.layer}>
-        {message && (
-          <Snackbar message={message} offset={offset} onDismiss={() => setMessage(null)} />
-        )}
-      </KeyboardStickyView>
+      {message && <Snackbar message={message} offset={offset} onDismiss={() => setMessage(null)} />}
     </SnackbarContext>
   );
 }
-
-const styles = StyleSheet.create({
-  layer: { position: "absolute", inset: 0, pointerEvents: "box-none" },
-});

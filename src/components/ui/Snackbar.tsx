@@ -1,6 +1,8 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
+import { KeyboardStickyView } from "react-native-keyboard-controller";
 import Animated, { FadeInDown, FadeOut } from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useBottomPadding } from "@/hooks/use-bottom-padding";
 import type { SnackbarMessage } from "@/hooks/use-snackbar";
 import { COLORS } from "@/theme/colors";
@@ -22,6 +24,7 @@ export function Snackbar({
   onDismiss,
 }: SnackbarProps): ReactNode {
   const invertedScheme = useTheme().colorScheme === "dark" ? "light" : "dark";
+  const insets = useSafeAreaInsets();
   const bottom = useBottomPadding() + offset;
 
   function runAction(): void {
@@ -30,28 +33,31 @@ export function Snackbar({
   }
 
   return (
-    <Animated.View
+    <KeyboardStickyView
       testID="snackbar"
-      role="status"
-      entering={FadeInDown.duration(DURATION_MS.medium)}
-      exiting={FadeOut.duration(DURATION_MS.short)}
-      style={[styles.snackbar, { bottom, backgroundColor: COLORS[invertedScheme].background }]}
+      offset={{ opened: insets.bottom }}
+      style={[styles.frame, { bottom }]}
     >
-      <ColorSchemeContext value={invertedScheme}>
-        <ThemedText variant="small" style={styles.text}>
-          {text}
-        </ThemedText>
-        {action && <LinkButton label={action.label} onPress={runAction} />}
-      </ColorSchemeContext>
-    </Animated.View>
+      <Animated.View
+        role="status"
+        entering={FadeInDown.duration(DURATION_MS.medium)}
+        exiting={FadeOut.duration(DURATION_MS.short)}
+        style={[styles.snackbar, { backgroundColor: COLORS[invertedScheme].background }]}
+      >
+        <ColorSchemeContext value={invertedScheme}>
+          <ThemedText variant="small" style={styles.text}>
+            {text}
+          </ThemedText>
+          {action && <LinkButton label={action.label} onPress={runAction} />}
+        </ColorSchemeContext>
+      </Animated.View>
+    </KeyboardStickyView>
   );
 }
 
 const styles = StyleSheet.create({
+  frame: { position: "absolute", left: SCREEN_PADDING, right: SCREEN_PADDING },
   snackbar: {
-    position: "absolute",
-    left: SCREEN_PADDING,
-    right: SCREEN_PADDING,
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",

@@ -11,7 +11,7 @@ it("lists the newest first, dated in the account's time zone", async () => {
   await renderContactDetail(anna, { notes: [note, laterNote] });
 
   const dates = screen.getAllByText(/^\d+ \w+ 2026$/).map((text) => text.props.children);
-  expect(dates).toEqual(["14 March 2026", "1 January 2026"]);
+  expect(dates).toEqual(["14\u00a0March 2026", "1\u00a0January 2026"]);
 });
 
 it("shows the notes beyond the first five on request", async () => {
