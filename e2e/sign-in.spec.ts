@@ -94,6 +94,15 @@ test("a returning user lands on Today", async ({ page, t, stack, mailSink, openS
   await expect(page.getByRole("heading", { name: "Today" })).toBeVisible();
 });
 
+test("a tap outside the permission prompt closes it", async ({ page, openApp }) => {
+  await openApp(buildRecords(), { notificationPermission: "undetermined" });
+  const prompt = page.getByRole("dialog", { name: "Get reminders on this phone?" });
+
+  await prompt.getByRole("button", { name: "Close" }).click({ position: { x: 100, y: 100 } });
+
+  await expect(prompt).toBeHidden();
+});
+
 test("an address with capitals and spaces reaches the same account", async ({
   page,
   t,

@@ -95,19 +95,18 @@ export function SheetPanel({
           { backgroundColor: applyOpacity(colors.backdrop, 0.6) },
           backdropStyle,
         ]}
-      >
-        <Pressable
-          role="button"
-          aria-label={t("common.close")}
-          onPress={onClose}
-          style={styles.fill}
-        />
-      </Animated.View>
+      />
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}
         style={[styles.frame, { paddingTop: insets.top + SPACE.xl }]}
       >
+        <Pressable
+          role="button"
+          aria-label={t("common.close")}
+          onPress={onClose}
+          style={StyleSheet.absoluteFill}
+        />
         <Animated.View
           style={[
             styles.panel,
@@ -147,7 +146,7 @@ export function SheetPanel({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   inert: { pointerEvents: "none" },
-  frame: { flex: 1, justifyContent: "flex-end", pointerEvents: "box-none" },
+  frame: { flex: 1, justifyContent: "flex-end" },
   panel: { flexShrink: 1, borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: RADIUS.sheet },
   handleArea: { alignItems: "center", paddingTop: SPACE.md, paddingBottom: SPACE.lg },
   handle: { width: 40, height: 4, borderRadius: RADIUS.round },

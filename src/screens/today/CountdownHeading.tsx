@@ -52,9 +52,7 @@ export function CountdownHeading({ occurrence }: { occurrence: Occurrence }): Re
   const { formatWeekdayDayMonth } = useFormats();
   const isNarrow = useIsNarrowLayout();
   const dayCount = getDaysBetween(useToday(), date);
-  // The no-break space keeps the day with its month when the line wraps.
-  const formattedDate = formatWeekdayDayMonth(date).replace(/ (?=\S+$)/, "\u00A0");
-  const dateText = dayCount === 0 ? t("today.countdown.isToday") : formattedDate;
+  const dateText = dayCount === 0 ? t("today.countdown.isToday") : formatWeekdayDayMonth(date);
 
   const texts = (
     <View style={styles.texts}>
