@@ -28,13 +28,13 @@ func buildFeed(firstID, lastID int, price string) string {
 	return content.String()
 }
 
-func importFeed(tb testing.TB, pool *pgxpool.Pool, partner, content string) error {
-	tb.Helper()
+func importFeed(t *testing.T, pool *pgxpool.Pool, partner, content string) error {
+	t.Helper()
 	reader, err := NewReader(strings.NewReader(content), Options{Partner: partner})
 	if err != nil {
 		return err
 	}
-	_, err = ImportProducts(tb.Context(), pool, reader)
+	_, err = ImportProducts(t.Context(), pool, reader)
 	return err
 }
 

@@ -62,10 +62,10 @@ func getStatuses(response api.PushResponse) []api.ChangeStatus {
 	return statuses
 }
 
-func encodeJSON(tb testing.TB, value any) []byte {
-	tb.Helper()
+func encodeJSON(t *testing.T, value any) []byte {
+	t.Helper()
 	data, err := json.Marshal(value)
-	require.NoError(tb, err)
+	require.NoError(t, err)
 	return data
 }
 

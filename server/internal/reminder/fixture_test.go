@@ -42,7 +42,7 @@ var contactID = uuid.New()
 
 // fixture is a database with the user mara@example.com, and a clock that the test sets through now.
 type fixture struct {
-	tb      testing.TB
+	t       *testing.T
 	pool    *pgxpool.Pool
 	now     time.Time
 	service *reminder.Service
@@ -50,9 +50,9 @@ type fixture struct {
 	phone   phone
 }
 
-func createFixture(tb testing.TB) *fixture {
-	tb.Helper()
-	f := &fixture{tb: tb, pool: postgrestest.NewPool(tb), now: startTime, sender: &emailtest.Sender{}}
+func createFixture(t *testing.T) *fixture {
+	t.Helper()
+	f := &fixture{t: t, pool: postgrestest.NewPool(t), now: startTime, sender: &emailtest.Sender{}}
 	f.service = &reminder.Service{Pool: f.pool, Now: f.getTime}
 	f.phone = f.createUser("mara@example.com")
 	return f
@@ -61,22 +61,22 @@ func createFixture(tb testing.TB) *fixture {
 func (f *fixture) getTime() time.Time { return f.now }
 
 func (f *fixture) executeSQL(statement string, arguments ...any) {
-	f.tb.Helper()
-	_, err := f.pool.Exec(f.tb.Context(), statement, arguments...)
-	require.NoError(f.tb, err)
+	f.t.Helper()
+	_, err := f.pool.Exec(f.t.Context(), statement, arguments...)
+	require.NoError(f.t, err)
 }
 
 func queryColumn[T any](f *fixture, query string, arguments ...any) []T {
-	f.tb.Helper()
-	rows, err := f.pool.Query(f.tb.Context(), query, arguments...)
-	require.NoError(f.tb, err)
+	f.t.Helper()
+	rows, err := f.pool.Query(f.t.Context(), query, arguments...)
+	require.NoError(f.t, err)
 	values, err := pgx.CollectRows(rows, pgx.RowTo[T])
-	require.NoError(f.tb, err)
+	require.NoError(f.t, err)
 	return values
 }
 
 func (f *fixture) createUser(address string) phone {
-	f.tb.Helper()
+	f.t.Helper()
 	userID := uuid.New()
 	f.executeSQL(`INSERT INTO users (id, email, created_at) VALUES ($1, $2, now())`, userID, address)
 	f.executeSQL(`INSERT INTO settings (user_id, timezone, locale) VALUES ($1, 'Europe/Berlin', 'en')`, userID)
@@ -86,7 +86,7 @@ func (f *fixture) createUser(address string) phone {
 }
 
 func (f *fixture) createPhone(userID uuid.UUID) phone {
-	f.tb.Helper()
+	f.t.Helper()
 	sessionID := uuid.New()
 	f.executeSQL(`INSERT INTO sessions (id, user_id, created_at, expires_at) VALUES ($1, $2, now(), 'infinity')`, sessionID, userID)
 	return phone{userID: userID, sessionID: sessionID}
@@ -94,7 +94,7 @@ func (f *fixture) createPhone(userID uuid.UUID) phone {
 
 // createDueUsers creates user0@example.com and its successors, each with two reminders at birthdayTime.
 func (f *fixture) createDueUsers(userCount int) {
-	f.tb.Helper()
+	f.t.Helper()
 	f.executeSQL(`
 		WITH new_users AS (
 			INSERT INTO users (email, created_at)
@@ -115,18 +115,18 @@ func (f *fixture) createDueUsers(userCount int) {
 }
 
 func (f *fixture) uploadSchedule(from phone, schedule api.Schedule) {
-	f.tb.Helper()
-	require.NoError(f.tb, f.service.ReplaceSchedule(f.tb.Context(), from.userID, from.sessionID, schedule))
+	f.t.Helper()
+	require.NoError(f.t, f.service.ReplaceSchedule(f.t.Context(), from.userID, from.sessionID, schedule))
 }
 
 // uploadReminders uploads from the fixture's phone, which has no notification permission.
 func (f *fixture) uploadReminders(reminders ...api.ScheduledReminder) {
-	f.tb.Helper()
+	f.t.Helper()
 	f.uploadSchedule(f.phone, buildSchedule(nil, reminders...))
 }
 
 func (f *fixture) renewCoverage(coverage api.Coverage) error {
-	return f.service.RenewCoverage(f.tb.Context(), f.phone.userID, f.phone.sessionID, coverage)
+	return f.service.RenewCoverage(f.t.Context(), f.phone.userID, f.phone.sessionID, coverage)
 }
 
 func (f *fixture) createJob(sender email.Sender, now time.Time) *reminder.MailJob {
@@ -134,9 +134,9 @@ func (f *fixture) createJob(sender email.Sender, now time.Time) *reminder.MailJo
 }
 
 func (f *fixture) runJobAt(now time.Time) {
-	f.tb.Helper()
+	f.t.Helper()
 	f.now = now
-	require.NoError(f.tb, f.createJob(f.sender, now).Run(f.tb.Context()))
+	require.NoError(f.t, f.createJob(f.sender, now).Run(f.t.Context()))
 }
 
 func (f *fixture) getSubjects() []string {
@@ -148,9 +148,9 @@ func (f *fixture) getSubjects() []string {
 }
 
 func (f *fixture) getOnlyMessage() email.Message {
-	f.tb.Helper()
+	f.t.Helper()
 	messages := f.sender.Messages()
-	require.Len(f.tb, messages, 1)
+	require.Len(f.t, messages, 1)
 	return messages[0]
 }
 

@@ -17,7 +17,7 @@ import (
 
 // failJobAt runs the job while the mail server is unavailable.
 func (f *fixture) failJobAt(now time.Time) {
-	f.tb.Helper()
+	f.t.Helper()
 	f.sender.SetError(errors.New("SMTP server unavailable"))
 	f.runJobAt(now)
 	f.sender.SetError(nil)
