@@ -32,7 +32,7 @@ export const privacy: Translations["privacy"] = {
       paragraphs: {
         phone: {
           title: "Auf deinem Handy",
-          text: "Die App hält eine Kopie in ihrem eigenen Speicher, damit sie auch offline funktioniert. Vom Cloud-Backup deines Handys ist diese Kopie ausgenommen.",
+          text: "Die App legt eine Kopie in ihrem eigenen Speicher ab, damit sie auch offline funktioniert. Dort merkt sie sich auch deine Budgets, eine unbestätigte Bestellung und nicht gesendetes Feedback. Vom Cloud-Backup deines Handys ist all das ausgenommen.",
         },
         server: {
           title: "Auf unserem Server",
@@ -49,7 +49,7 @@ export const privacy: Translations["privacy"] = {
         },
         emails: {
           title: "E-Mails",
-          text: "Die App schickt unserem Server die Termine und Texte deiner Erinnerungen für die nächsten 400 Tage, auch wenn E-Mails aus sind. Wir mailen sie dir, wenn keines deiner Handys dich erinnern kann, oder immer oder nie: Du entscheidest. Wie Anmeldecodes laufen sie über unseren und deinen E-Mail-Anbieter. Ob du sie öffnest, verfolgen wir nicht.",
+          text: "Die App schickt unserem Server die Termine und Texte deiner Erinnerungen für die nächsten 400 Tage, auch wenn E-Mails aus sind, und meldet ihm, bis wann dieses Handy dich selbst erinnert. Wir mailen dir Erinnerungen, wenn keines deiner Handys dich erinnern kann, oder immer oder nie: Du entscheidest. Wie Anmeldecodes laufen sie über unseren und deinen E-Mail-Anbieter. Ob du sie öffnest, verfolgen wir nicht.",
         },
         deviceToken: {
           title: "Geräte-Token",
@@ -104,16 +104,16 @@ export const privacy: Translations["privacy"] = {
         },
         reminders: {
           title: "Bis zu 8 Tage",
-          text: "Vergangene Erinnerungen und die Tage, an denen wir sie gemailt haben.",
+          text: "Vergangene und entfallene Erinnerungen samt Text und die Tage, an denen wir dir gemailt haben.",
         },
         views: { title: "30 Tage", text: "Welche Produkte dir gezeigt wurden." },
         sessions: {
           title: "Bis du dich abmeldest",
-          text: "Die Anmeldung und das Geräte-Token eines Handys. Meldest du dich offline ab oder nutzt die App nicht mehr, löschen wir beides 400 Tage nach der letzten Nutzung.",
+          text: "Die Anmeldung und das Geräte-Token eines Handys. Meldest du dich offline ab oder nutzt die App nicht mehr, löschen wir beides etwa 400 Tage nach der letzten Nutzung.",
         },
         records: {
           title: "Bis du es löschst",
-          text: "Alles, was du einträgst. Von einem gelöschten Eintrag bleiben nur Kennung, Art und Zeitpunkt, damit ihn auch deine anderen Handys entfernen. Diese Vermerke und dein Feedback bleiben, bis du dein Konto löschst.",
+          text: "Alles, was du einträgst. Einen Eintrag löschen wir beim nächsten Abgleich, seine Erinnerungen spätestens nach 8 Tagen. Es bleiben nur Kennung, Art und Zeitpunkt, damit ihn auch deine anderen Handys entfernen. Diese Vermerke und dein Feedback bleiben, bis du dein Konto löschst.",
         },
       },
     },
@@ -126,7 +126,7 @@ export const privacy: Translations["privacy"] = {
         },
         signOut: {
           title: "Abmelden",
-          text: "Beim Abmelden werden deine Daten und Mitteilungen von diesem Handy entfernt. Läuft eine Anmeldung nur ab, behält das Handy seine Kopie, damit nichts verloren geht.",
+          text: "Beim Abmelden werden deine Daten und Mitteilungen von diesem Handy entfernt. Produktbilder können im Cache bleiben. Läuft eine Anmeldung nur ab, behält das Handy seine Kopie, damit nichts verloren geht.",
         },
         deletion: {
           title: "Dein Konto löschen",

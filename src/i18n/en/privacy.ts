@@ -5,7 +5,7 @@ export const privacy = {
   summary: {
     purpose: "We use your data only to run Dearday for you.",
     advertising: "No ads, ad tracking or analytics.",
-    addressBook: "Only the people you pick leave your address book.",
+    addressBook: "From your address book, we take only the people you pick.",
     control: "Export or delete your data whenever you like.",
   },
   sections: {
@@ -31,7 +31,7 @@ export const privacy = {
       paragraphs: {
         phone: {
           title: "On your phone",
-          text: "The app keeps a copy in its own storage, so that it works offline. That copy is left out of your phone’s cloud backup.",
+          text: "The app keeps a copy in its own storage, so that it works offline. It also remembers your budgets, an unconfirmed order and unsent feedback there. All of it is left out of your phone’s cloud backup.",
         },
         server: {
           title: "On our server",
@@ -48,7 +48,7 @@ export const privacy = {
         },
         emails: {
           title: "E-mails",
-          text: "The app sends our server the dates and texts of your reminders for the next 400 days, even if e-mails are off. We e-mail them when none of your phones is set to notify you, or always, or never: you choose. Like sign-in codes, they pass through our mail provider and yours. We don’t track whether you open them.",
+          text: "The app sends our server the dates and texts of your reminders for the next 400 days, even if e-mails are off, and tells it until when this phone will notify you. We e-mail reminders when none of your phones is set to notify you, or always, or never: you choose. Like sign-in codes, they pass through our mail provider and yours. We don’t track whether you open them.",
         },
         deviceToken: {
           title: "Device token",
@@ -103,16 +103,16 @@ export const privacy = {
         },
         reminders: {
           title: "Up to 8 days",
-          text: "Past reminders, and the dates on which we e-mailed them.",
+          text: "Past and cancelled reminders with their texts, and the dates on which we e-mailed you.",
         },
         views: { title: "30 days", text: "Which products you were shown." },
         sessions: {
           title: "Until you sign out",
-          text: "A phone’s sign-in and device token. If you sign out offline or stop using the app, they’re deleted 400 days after their last use.",
+          text: "A phone’s sign-in and device token. If you sign out offline or stop using the app, they’re deleted about 400 days after their last use.",
         },
         records: {
           title: "Until you delete it",
-          text: "Everything you enter. A deleted entry leaves only its ID, its kind and the time, so that your other phones remove it too. Those markers and your feedback stay until you delete your account.",
+          text: "Everything you enter. An entry is deleted as soon as your phone syncs, and its reminders within 8 days. Only its ID, its kind and the time remain, so that your other phones remove it too. Those markers and your feedback stay until you delete your account.",
         },
       },
     },
@@ -125,7 +125,7 @@ export const privacy = {
         },
         signOut: {
           title: "Sign out",
-          text: "Signing out removes your data and notifications from that phone. If a sign-in only expires, the phone keeps its copy, so that nothing is lost.",
+          text: "Signing out removes your data and notifications from that phone. Product pictures may stay in its cache. If a sign-in only expires, the phone keeps its copy, so that nothing is lost.",
         },
         deletion: {
           title: "Delete your account",
