@@ -1,8 +1,9 @@
-import { createAccount } from "./support/accounts";
+import { allocateEmail } from "./support/accounts";
 import { expect, test } from "./support/fixtures";
+import { getProductCards, pressButton } from "./support/gift-steps";
 import { openDrawerEntry } from "./support/navigation";
 import { waitForAssets } from "./support/screen-checks";
-import { signInThroughScreens } from "./support/sign-in-steps";
+import { finishOnboarding, signInThroughScreens } from "./support/sign-in-steps";
 
 const MESSAGE = "Please add name days for Austria.";
 
@@ -51,34 +52,37 @@ test("the sixth feedback within an hour is kept as a draft", async ({ page, t, o
   await expect(page.getByRole("textbox", { name: "Your message" })).toHaveValue(MESSAGE);
 });
 
-test("a journey from sign-in to a product requests only the API until the gift is sent", async ({
+test("a full journey requests no host but our API until Send to Anna", async ({
   page,
   context,
   t,
+  openSignedOutApp,
+  mailSink,
   stack,
   previewUrl,
-  mailSink,
-  sampleRecords,
-  openSignedOutApp,
 }) => {
-  const requestedHosts = new Set();
-  context.on("request", (request) => requestedHosts.add(new URL(request.url()).host));
-  page.on("websocket", (socket) => requestedHosts.add(new URL(socket.url()).host));
-  // The preview server delivers the app and forwards its API requests.
+  const hosts = new Set();
+  context.on("request", (request) => hosts.add(new URL(request.url()).host));
+  page.on("websocket", (socket) => hosts.add(new URL(socket.url()).host));
+  // The preview server serves the app and proxies the API.
   const apiHost = new URL(previewUrl).host;
-  const { email } = await createAccount(stack, sampleRecords);
-  await openSignedOutApp({ notificationPermission: "granted" });
 
-  await signInThroughScreens(page, t, mailSink, email);
-  await openDrawerEntry(page, t, "contacts");
-  await page.getByRole("button", { name: /^Anna Berger/ }).click();
-  await page.getByRole("button", { name: "Find gift" }).click();
-  await page.getByRole("button", { name: /, €\d/ }).first().click();
-  const sendButton = page.getByRole("button", { name: "Send to Anna" });
-  await expect(sendButton).toBeVisible();
+  await openSignedOutApp();
+  await signInThroughScreens(page, t, mailSink, allocateEmail());
+  await finishOnboarding(page, t, "contactEdit");
+  await page.getByRole("textbox", { name: "Name" }).fill("Anna Berger");
+  await pressButton(page, "Save");
+  await pressButton(page, "Find gift");
+  await getProductCards(page).first().click();
+  await page.getByRole("button", { name: "Send to Anna" }).waitFor();
   await waitForAssets(page);
-  expect([...requestedHosts]).toEqual([apiHost]);
+  expect([...hosts]).toEqual([apiHost]);
 
-  await sendButton.click();
-  await expect.poll(() => [...requestedHosts]).toEqual([apiHost, new URL(stack.shopUrl).host]);
+  await pressButton(page, "Send to Anna");
+  await pressButton(page, "Continue without an address");
+  await pressButton(page, "Return to Dearday");
+  const giftResponse = page.waitForResponse("**/api/gifts");
+  await pressButton(page, "Yes, I ordered it");
+  await giftResponse;
+  expect([...hosts]).toEqual([apiHost, new URL(stack.shopUrl).host]);
 });
