@@ -11,8 +11,7 @@ export const settings: Translations["settings"] = {
   },
   reminderTime: "Uhrzeit",
   giftAlert: {
-    // The soft hyphen applies at large text sizes.
-    title: "Geschenk\u00ADhinweis",
+    title: "Geschenk-Erinnerung",
     message: "Wie früh sollen wir dich daran erinnern, ein Geschenk zu suchen?",
     scope: "Gilt für neue Anlässe. Deine bisherigen behalten ihre eigene Einstellung.",
   },
@@ -24,7 +23,7 @@ export const settings: Translations["settings"] = {
   },
   language: {
     title: "Sprache",
-    message: "Für die App, ihre Mitteilungen und deine Erinnerungen per E-Mail.",
+    message: "Gilt für die App, Mitteilungen und E-Mails.",
     de: "Deutsch",
     en: "English",
   },
@@ -49,7 +48,7 @@ export const settings: Translations["settings"] = {
     title: "Meine Daten exportieren",
     message:
       "Alles aus deinem Konto in einer JSON-Datei. Wer sie hat, kann sie lesen. Bewahre sie also gut auf.",
-    confirm: "Datei sichern",
+    confirm: "Exportieren",
     offline: "Für den Export musst du online sein.",
     failedTitle: "Das hat nicht geklappt",
     failedMessage: "Versuche es gleich noch einmal.",
@@ -60,7 +59,7 @@ export const settings: Translations["settings"] = {
     action: "Abmelden",
     title: "Auf diesem Handy abmelden?",
     message:
-      "Deine Kontakte und Mitteilungen werden von diesem Handy entfernt. Wenn du dich wieder anmeldest, ist alles zurück.",
+      "Deine Kontakte und Mitteilungen werden von diesem Handy entfernt. Sobald du dich anmeldest, ist alles wieder da.",
     emails:
       "Per E-Mail können dich Erinnerungen weiter erreichen. Das änderst du unter „Mitteilungen“.",
     unsentTitle_one: "{{count}} Änderung ist noch nicht in deinem Konto",
@@ -76,10 +75,10 @@ export const settings: Translations["settings"] = {
     action: "Konto löschen",
     title: "Dein Konto löschen?",
     message:
-      "Deine Kontakte, Anlässe, Notizen, Geschenke und Erinnerungen werden für immer von unserem Server und deinen Handys gelöscht.",
+      "Das ist endgültig: Kontakte, Anlässe, Notizen, Geschenke und Erinnerungen werden von unserem Server und deinen Handys gelöscht.",
     label: "Gib zur Bestätigung {{word}} ein",
     mismatch: "Gib {{word}} in Großbuchstaben ein.",
     offline: "Zum Löschen musst du online sein.",
-    failed: "Die Löschung wurde nicht bestätigt. Versuche es noch einmal.",
+    failed: "Da ging etwas schief. Versuche es noch einmal.",
   },
 };

@@ -28,7 +28,7 @@ export const sync: Translations["sync"] = {
     phone: "Die Telefonnummer ist ungültig.",
     title: "Der Titel fehlt oder ist zu lang.",
     date: "Das Datum ist ungültig.",
-    leadDays: "Der Geschenkhinweis ist zu früh eingestellt.",
+    leadDays: "Die Geschenk-Erinnerung ist zu früh eingestellt.",
     text: "Die Notiz ist leer oder zu lang.",
     price: "Der Preis ist ungültig.",
   },

@@ -62,7 +62,7 @@ describe("the message", () => {
   it.each([
     ["blank", " \n", "Write your message first."],
     ["too long", "a".repeat(2001), "Use at most 2,000 characters."],
-  ])("is refused when it is %s", async (_description, message, expected) => {
+  ])("is rejected when it is %s", async (_description, message, expected) => {
     await openFeedback(message);
 
     await pressButton("Send");

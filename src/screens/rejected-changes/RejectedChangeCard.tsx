@@ -38,6 +38,7 @@ export function RejectedChangeCard({
   const { change } = rejection;
   const typeLabel = t(`sync.types.${change.type}`);
   const excerpt = getExcerpt(t, change);
+  const isCorrectable = findFieldCause(rejection) !== undefined;
   const fallbackIcon = change.type === "settings" ? "settings-outline" : "document-text-outline";
   return (
     <Card>
@@ -66,23 +67,13 @@ export function RejectedChangeCard({
         )}
         <IconLabel icon="alert-circle" color="gift" label={getCauseText(t, formats, rejection)} />
         <WrappingRow>
-          {findFieldCause(rejection) ? (
-            <Button
-              size="small"
-              icon="create-outline"
-              label={t("sync.correct")}
-              onPress={onCorrect}
-              style={styles.button}
-            />
-          ) : (
-            <Button
-              size="small"
-              icon="refresh"
-              label={t("common.retry")}
-              onPress={onResend}
-              style={styles.button}
-            />
-          )}
+          <Button
+            size="small"
+            icon={isCorrectable ? "create-outline" : "refresh"}
+            label={t(isCorrectable ? "sync.correct" : "common.retry")}
+            onPress={isCorrectable ? onCorrect : onResend}
+            style={styles.button}
+          />
           <Button
             size="small"
             variant="secondary"

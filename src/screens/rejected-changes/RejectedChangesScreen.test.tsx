@@ -24,7 +24,6 @@ const LONG_NAME = {
 const INVALID_SETTINGS = {
   change: { type: "settings", record: buildSettings({ default_lead_days: 61 }) },
 };
-const ALL_CLEAR = "All your changes are saved.";
 
 async function startWithChanges(...pendingChanges) {
   const app = await renderApp({ records: { contacts: [ANNA] } });
@@ -95,14 +94,14 @@ describe("Correct", () => {
     expect(await screen.findByRole("heading", { name })).toBeVisible();
   });
 
-  it("ends in the all-clear state once the correction is stored", async () => {
+  it("ends in the empty state once the correction is stored", async () => {
     await openRejectedChange(LONG_NAME);
     await pressButton("Correct");
     await enterText("Name", "Anna Sommer");
 
     await pressButton("Save");
 
-    expect(await screen.findByText(ALL_CLEAR)).toBeVisible();
+    expect(await screen.findByText("All your changes are saved.")).toBeVisible();
   });
 });
 

@@ -5,8 +5,10 @@ import Animated, { LinearTransition } from "react-native-reanimated";
 import { ConfirmationSheet } from "@/components/ui/ConfirmationSheet";
 import { Screen } from "@/components/ui/Screen";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
+import { ScrollDivider } from "@/components/ui/ScrollDivider";
 import { ThemedText } from "@/components/ui/ThemedText";
 import { useBottomPadding } from "@/hooks/use-bottom-padding";
+import { useScrollEdges } from "@/hooks/use-scroll-edges";
 import { useSheet } from "@/hooks/use-sheet";
 import { useSyncStatus } from "@/hooks/use-sync-status";
 import type { RejectedChange } from "@/services/sync/rejected-changes";
@@ -21,6 +23,7 @@ export function RejectedChangesScreen(): ReactNode {
   const paddingBottom = useBottomPadding();
   const { rejectedChanges, discardChange } = useSyncStatus();
   const { findContact, openEditor, resendChange } = useRejectionActions();
+  const { hasContentAbove, scrollProps } = useScrollEdges();
   const discardSheet = useSheet<RejectedChange>();
   const selectedRejection = discardSheet.value;
 
@@ -32,7 +35,9 @@ export function RejectedChangesScreen(): ReactNode {
   return (
     <Screen>
       <ScreenHeader button="back" title={t("sync.title")} />
+      <ScrollDivider isVisible={hasContentAbove} />
       <Animated.FlatList
+        {...scrollProps}
         data={rejectedChanges}
         itemLayoutAnimation={LinearTransition.duration(DURATION_MS.medium)}
         contentContainerStyle={[styles.content, { paddingBottom }]}

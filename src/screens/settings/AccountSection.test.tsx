@@ -236,7 +236,7 @@ describe("deleting the account", () => {
     expect(getStored()).toBeUndefined();
   });
 
-  it.each(["", "delete", "LÖSCHEN"])("refuses %j", async (typedText) => {
+  it.each(["", "delete", "LÖSCHEN"])("rejects %j", async (typedText) => {
     await openSettings();
 
     await submitDeletion(typedText);

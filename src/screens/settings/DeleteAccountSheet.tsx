@@ -27,9 +27,9 @@ export function DeleteAccountSheet({ isOpen, onClose }: SheetVisibility): ReactN
 
   function submitDeletion(): void {
     setIsSubmitted(true);
-    if (!isConfirmed) return;
+    // With large text, the footer and its error message do not fit above the keyboard.
     Keyboard.dismiss();
-    deleteMutation.mutate();
+    if (isConfirmed) deleteMutation.mutate();
   }
 
   function closeSheet(): void {

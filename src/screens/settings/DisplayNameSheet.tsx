@@ -23,7 +23,7 @@ export function DisplayNameSheet({ isOpen, onClose }: SheetVisibility): ReactNod
 
   const submitForm = handleSubmit((fields) => {
     onClose();
-    saveSettings(fields);
+    if (formState.isDirty) saveSettings(fields);
   });
 
   return (

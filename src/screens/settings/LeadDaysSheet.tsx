@@ -9,13 +9,15 @@ import { useSaveSettings } from "@/hooks/use-save-settings";
 
 export function LeadDaysSheet({ isOpen, onClose }: SheetVisibility): ReactNode {
   const { t } = useTranslation();
-  const savedLeadDays = useSettings().default_lead_days;
+  const settings = useSettings();
   const saveSettings = useSaveSettings();
-  const [leadDays, setLeadDays] = useState(savedLeadDays);
+  const [initialLeadDays] = useState(settings.default_lead_days);
+  const [leadDays, setLeadDays] = useState(initialLeadDays);
+  const isDirty = leadDays !== initialLeadDays;
 
   function saveLeadDays(): void {
     onClose();
-    saveSettings({ default_lead_days: leadDays });
+    if (isDirty) saveSettings({ default_lead_days: leadDays });
   }
 
   return (
@@ -24,7 +26,7 @@ export function LeadDaysSheet({ isOpen, onClose }: SheetVisibility): ReactNode {
       onClose={onClose}
       title={t("settings.giftAlert.title")}
       message={t("settings.giftAlert.message")}
-      isDirty={leadDays !== savedLeadDays}
+      isDirty={isDirty}
       onSave={saveLeadDays}
     >
       <LeadDaysInput leadDays={leadDays} onChange={setLeadDays} />

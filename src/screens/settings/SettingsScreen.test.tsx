@@ -73,6 +73,21 @@ describe("the display name", () => {
     const expected = { display_name: "Mara Sommer", reminder_time: "07:15" };
     await waitFor(() => expect(getStored().settings).toMatchObject(expected));
   });
+
+  it("keeps another phone's new name when it is saved unchanged", async () => {
+    const { server } = await openSettings();
+    await pressButton(new RegExp(USER_EMAIL));
+    const settings = buildSettings({
+      display_name: "Mara Roth",
+      updated_at: "2026-04-20T05:00:00Z",
+    });
+    server.seedAccount(USER_EMAIL, { settings });
+    await screen.findAllByText("Mara Roth", { includeHiddenElements: true });
+
+    await pressButton("Save");
+
+    expect(await screen.findByRole("button", { name: /Mara Roth/ })).toBeVisible();
+  });
 });
 
 describe("the reminder time", () => {

@@ -71,6 +71,7 @@ export function SignOutSheet({ isOpen, onClose }: SheetVisibility): ReactNode {
           <Button
             label={t("common.cancel")}
             variant="secondary"
+            // "Sign out anyway" can replace this button at any moment during the sync.
             disabled={syncMutation.isPending}
             onPress={closeSheet}
           />
