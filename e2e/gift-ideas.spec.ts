@@ -82,6 +82,17 @@ test("acceptance check 8: seen products rank lower on the next visit", async ({
   expect(labels.join(" ")).toMatch(/^unseen( unseen)*( seen)*$/);
 });
 
+test("a server that does not answer is reported after 8 seconds", async ({ page, t, openApp }) => {
+  await openApp();
+  const pendingRoute = new Promise((resolve) => page.route("**/api/products?*", resolve));
+  await openDrawerEntry(page, t, "giftIdeas");
+  await pendingRoute;
+
+  await page.clock.fastForward(8000);
+
+  await expect(page.getByText(/^We can’t reach Dearday/)).toBeVisible();
+});
+
 test("acceptance check 10: Gift ideas shows the offline message until the phone reconnects", async ({
   page,
   t,

@@ -100,6 +100,11 @@ test("Gift ideas request states", async ({ page, t, context, openApp, captureScr
   await page.getByText(t("giftIdeas.failed.title")).waitFor();
   await captureScreen("gift-ideas-failed");
 
+  await page.route(SEARCH_URL, (route) => route.abort());
+  await pressButton(page, t("common.retry"));
+  await page.getByText(t("giftIdeas.offline.unreachableMessage")).waitFor();
+  await captureScreen("gift-ideas-unreachable");
+
   await page.unroute(SEARCH_URL);
   await page.route("**/image", failWith(404, "not_found"));
   await pressButton(page, t("common.retry"));
@@ -173,6 +178,36 @@ test("Product detail without a recipient or address", async ({
   await context.setOffline(true);
   await page.getByText(t("giftIdeas.offline.title")).last().waitFor();
   await captureScreen("product-detail-offline");
+});
+
+test("A product with the longest texts", async ({
+  page,
+  t,
+  openApp,
+  getSampleContact,
+  captureScreen,
+}) => {
+  const [firstProduct, secondProduct] = buildDemoProducts("");
+  const product = {
+    ...firstProduct,
+    title: "".padEnd(200, "Wanderrucksack mit Regenhülle und Trinksystem, "),
+    partner: "".padEnd(80, "Schwarzwälder Bergsport und Versand "),
+    description: "".padEnd(5000, "Ein leichter Begleiter für lange Touren im Gebirge. "),
+    price_cents: 100_000,
+  };
+  await page.route(SEARCH_URL, (route) =>
+    route.fulfill({
+      json: { products: [product, secondProduct], match_count: 2, has_more: false },
+    }),
+  );
+  await page.route(PRODUCT_URL, (route) => route.fulfill({ json: product }));
+  await openApp();
+  await openGiftIdeas(page, t, getSampleContact("Anna Berger"));
+  await captureScreen("gift-ideas-longest");
+
+  await getProductCards(page).first().click();
+  await page.getByText(t("product.address.copyHint")).scrollIntoViewIfNeeded();
+  await captureScreen("product-detail-longest");
 });
 
 test("Gift history", async ({ page, t, openApp, getSampleContact, captureScreen }) => {

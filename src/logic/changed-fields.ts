@@ -4,7 +4,7 @@ import type { ContactFields, OccasionFields } from "./form-schemas";
 // A form saves only these fields, so that what another phone changed meanwhile is kept.
 
 /** `linkedKeys` are valid only in combination: when one has changed, all of them are returned. */
-function getChangedFields<TFields extends object>(
+export function getChangedFields<TFields extends object>(
   initial: TFields,
   edited: TFields,
   linkedKeys: (keyof TFields)[],

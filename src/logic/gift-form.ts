@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { getChangedFields } from "./changed-fields";
 import type { GiftOccasion } from "./gift-occurrences";
 import { giftPriceSchema } from "./number-schemas";
 import { type Draft, GIFT_STATUSES, type Gift } from "./records";
@@ -11,20 +12,17 @@ export const giftFormSchema = z.object({
   occasion: z.custom<GiftOccasion>(),
 });
 
-/** Applies only the `values` that differ from `initialGift`, so that another phone's edits survive. */
+export type GiftFormValues = z.output<typeof giftFormSchema>;
+
+/** Applies only the values that differ from `initialGift`, so that another phone's edits survive. */
 export function applyGiftForm(
-  { title, price_cents, status, occasion }: z.output<typeof giftFormSchema>,
+  { occasion, ...fields }: GiftFormValues,
   initialGift: Draft<Gift>,
   currentGift: Draft<Gift>,
 ): Draft<Gift> {
-  const hasOccasionChanged =
-    occasion.occasion_id !== initialGift.occasion_id ||
-    occasion.occurrence_date !== initialGift.occurrence_date;
+  const editedGift = { ...initialGift, ...fields, ...occasion };
   return {
     ...currentGift,
-    ...(title !== initialGift.title && { title }),
-    ...(price_cents !== initialGift.price_cents && { price_cents }),
-    ...(status !== initialGift.status && { status }),
-    ...(hasOccasionChanged && occasion),
+    ...getChangedFields(initialGift, editedGift, ["occasion_id", "occurrence_date"]),
   };
 }

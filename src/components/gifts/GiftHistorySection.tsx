@@ -1,11 +1,7 @@
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
-import Animated, { FadeIn, LayoutAnimationConfig, LinearTransition } from "react-native-reanimated";
-import { Card, CardSegment } from "@/components/ui/Card";
-import { LinkButton } from "@/components/ui/LinkButton";
+import { RecordSection } from "@/components/RecordSection";
 import { ListRow } from "@/components/ui/ListRow";
-import { SectionHeader } from "@/components/ui/SectionHeader";
 import { useRecords } from "@/hooks/use-records";
 import { useServices } from "@/hooks/use-services";
 import { useSheet } from "@/hooks/use-sheet";
@@ -14,11 +10,8 @@ import { getGiftOccasion } from "@/logic/gift-occurrences";
 import { createEmptyGift, getRecipient } from "@/logic/gifts";
 import { listContactOccurrences } from "@/logic/occasions";
 import type { Contact, Draft, Gift } from "@/logic/records";
-import { DURATION_MS } from "@/theme/metrics";
 import { GiftRow } from "./GiftRow";
 import { GiftSheet } from "./GiftSheet";
-
-const COLLAPSED_GIFT_COUNT = 6;
 
 export function GiftHistorySection({ contact }: { contact: Contact }): ReactNode {
   const { t } = useTranslation();
@@ -26,14 +19,12 @@ export function GiftHistorySection({ contact }: { contact: Contact }): ReactNode
   const records = useRecords();
   const today = useToday();
   const sheet = useSheet<Draft<Gift>>();
-  const [isExpanded, setIsExpanded] = useState(false);
   const { gifts, occurrence } = getRecipient(contact, records, today);
   const occasions = listContactOccurrences(contact, records, today).map(({ occasion }) => occasion);
-  const visibleGifts = isExpanded ? gifts : gifts.slice(0, COLLAPSED_GIFT_COUNT);
+  // A paused contact may have died, so no future gift is suggested.
+  const emptyMessage = contact.reminders_paused ? undefined : t("giftHistory.emptyMessage");
 
   function openNewGift(): void {
-    // The saved gift must be visible wherever it is sorted.
-    setIsExpanded(true);
     sheet.openSheet({
       ...createEmptyGift(contact.id, generateId(), clock.getTime()),
       ...getGiftOccasion(occurrence),
@@ -42,49 +33,29 @@ export function GiftHistorySection({ contact }: { contact: Contact }): ReactNode
   }
 
   return (
-    <View>
-      <SectionHeader
+    <>
+      <RecordSection
         title={t("giftHistory.title")}
-        action={
-          <LinkButton
-            label={t("common.add")}
-            aria-label={t("giftHistory.add")}
-            onPress={openNewGift}
-          />
-        }
-      />
-      {gifts.length === 0 && (
-        <Card>
+        addLabel={t("giftHistory.add")}
+        items={gifts}
+        emptyRow={
           <ListRow
             icon="gift-outline"
             title={t("giftHistory.emptyTitle")}
-            subtitle={t("giftHistory.emptyMessage")}
+            subtitle={emptyMessage}
           />
-        </Card>
-      )}
-      <LayoutAnimationConfig skipEntering>
-        {visibleGifts.map((gift, index) => (
-          <Animated.View
-            key={gift.id}
-            entering={FadeIn.duration(DURATION_MS.medium)}
-            layout={LinearTransition.duration(DURATION_MS.medium)}
-          >
-            <CardSegment index={index} segmentCount={visibleGifts.length}>
-              <GiftRow
-                gift={gift}
-                occasion={occasions.find(({ id }) => id === gift.occasion_id)}
-                onPress={() => sheet.openSheet(gift)}
-              />
-            </CardSegment>
-          </Animated.View>
-        ))}
-      </LayoutAnimationConfig>
-      {visibleGifts.length < gifts.length && (
-        <LinkButton
-          label={t("giftHistory.showAll", { giftCount: gifts.length })}
-          onPress={() => setIsExpanded(true)}
-        />
-      )}
+        }
+        expandsOnAdd
+        getKey={(gift) => gift.id}
+        renderRow={(gift) => (
+          <GiftRow
+            gift={gift}
+            occasion={occasions.find(({ id }) => id === gift.occasion_id)}
+            onPress={() => sheet.openSheet(gift)}
+          />
+        )}
+        onAdd={openNewGift}
+      />
       {sheet.value && (
         <GiftSheet
           key={sheet.key}
@@ -94,6 +65,6 @@ export function GiftHistorySection({ contact }: { contact: Contact }): ReactNode
           onClose={sheet.closeSheet}
         />
       )}
-    </View>
+    </>
   );
 }

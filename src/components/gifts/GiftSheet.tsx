@@ -3,24 +3,18 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { Controller, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import type { z } from "zod";
 import type { SheetVisibility } from "@/components/ui/BottomSheet";
-import { Card } from "@/components/ui/Card";
-import { Chip } from "@/components/ui/Chip";
 import { EditorSheet } from "@/components/ui/EditorSheet";
-import { Field } from "@/components/ui/Field";
 import { FormTextField } from "@/components/ui/FormTextField";
-import { ListRow } from "@/components/ui/ListRow";
-import { WrappingRow } from "@/components/ui/WrappingRow";
 import { useFormats } from "@/hooks/use-formats";
-import { useIsNarrowLayout } from "@/hooks/use-is-narrow-layout";
 import { useRecords } from "@/hooks/use-records";
 import { useSaveEdits } from "@/hooks/use-save-edits";
 import { buildDeleteEdits } from "@/logic/edits";
-import { applyGiftForm, giftFormSchema } from "@/logic/gift-form";
-import { type Contact, type Draft, GIFT_STATUSES, type Gift } from "@/logic/records";
+import { applyGiftForm, type GiftFormValues, giftFormSchema } from "@/logic/gift-form";
+import type { Contact, Draft, Gift } from "@/logic/records";
 import { GiftOccasionField } from "./GiftOccasionField";
-import { ProductImage } from "./ProductImage";
+import { GiftProductCard } from "./GiftProductCard";
+import { GiftStatusField } from "./GiftStatusField";
 
 interface GiftSheetProps extends SheetVisibility {
   contact: Contact;
@@ -30,7 +24,6 @@ interface GiftSheetProps extends SheetVisibility {
 
 export function GiftSheet({ contact, gift, isOpen, onClose }: GiftSheetProps): ReactNode {
   const { t } = useTranslation();
-  const isNarrow = useIsNarrowLayout();
   const { formatAmount } = useFormats();
   const navigation = useNavigation();
   const saveEdits = useSaveEdits();
@@ -47,9 +40,22 @@ export function GiftSheet({ contact, gift, isOpen, onClose }: GiftSheetProps): R
   const isNew = gift.title === "";
   const productId = gift.product_id;
 
-  function saveGift(values: z.output<typeof giftFormSchema>): void {
+  function saveGift(values: GiftFormValues): void {
+    if (!formState.isDirty) {
+      onClose();
+      return;
+    }
     const record = applyGiftForm(values, gift, storedGift ?? gift);
-    if (!formState.isDirty || saveEdits([{ type: "gift", record }])) onClose();
+    if (saveEdits([{ type: "gift", record }])) onClose();
+  }
+
+  function openProduct(id: string, values: GiftFormValues): void {
+    saveGift(values);
+    navigation.navigate("ProductDetail", {
+      productId: id,
+      contactId: contact.id,
+      occasionId: values.occasion.occasion_id ?? undefined,
+    });
   }
 
   function removeGift(): void {
@@ -86,43 +92,15 @@ export function GiftSheet({ contact, gift, isOpen, onClose }: GiftSheetProps): R
           />
         </>
       ) : (
-        <Card>
-          <ListRow
-            leading={!isNarrow && <ProductImage productId={productId} variant="thumbnail" />}
-            title={gift.title}
-            titleVariant={isNarrow ? "smallStrong" : "bodyStrong"}
-            maxTitleLines={3}
-            subtitle={[gift.partner, t("giftHistory.viewProduct")].filter(Boolean).join(" · ")}
-            onPress={handleSubmit((values) => {
-              saveGift(values);
-              const occasionId = values.occasion.occasion_id ?? undefined;
-              navigation.navigate("ProductDetail", {
-                productId,
-                contactId: contact.id,
-                occasionId,
-              });
-            })}
-          />
-        </Card>
+        <GiftProductCard
+          gift={gift}
+          onPress={handleSubmit((values) => openProduct(productId, values))}
+        />
       )}
       <Controller
         control={control}
         name="status"
-        render={({ field }) => (
-          <Field label={t("giftHistory.fields.status")}>
-            <WrappingRow role="radiogroup" aria-label={t("giftHistory.fields.status")}>
-              {GIFT_STATUSES.map((status) => (
-                <Chip
-                  key={status}
-                  selectionMode="single"
-                  label={t(`giftHistory.status.${status}`)}
-                  isSelected={field.value === status}
-                  onPress={() => field.onChange(status)}
-                />
-              ))}
-            </WrappingRow>
-          </Field>
-        )}
+        render={({ field }) => <GiftStatusField value={field.value} onChange={field.onChange} />}
       />
       <Controller
         control={control}

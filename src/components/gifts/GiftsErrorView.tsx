@@ -16,13 +16,16 @@ export function GiftsErrorView({ error, onRetry }: GiftsErrorViewProps): ReactNo
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const cause = !isOnline || isConnectionError(error) ? "offline" : "failed";
+  const isServerUnreachable = isOnline && isConnectionError(error);
   const title = t(`giftIdeas.${cause}.title`);
   useAnnouncement(title);
   return (
     <StatusView
       icon={cause === "offline" ? "cloud-offline" : "alert-circle"}
       title={title}
-      message={t(`giftIdeas.${cause}.message`)}
+      message={t(
+        isServerUnreachable ? "giftIdeas.offline.unreachableMessage" : `giftIdeas.${cause}.message`,
+      )}
     >
       {isOnline && <Button icon="refresh" label={t("common.retry")} onPress={() => onRetry()} />}
     </StatusView>

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, type ReactNode, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { FlatList, Keyboard, type ListRenderItemInfo, StyleSheet } from "react-native";
+import { FlatList, Keyboard, type ListRenderItemInfo, StyleSheet, View } from "react-native";
 import { ContactAvatar } from "@/components/ContactAvatar";
 import { BottomSheet, type SheetVisibility } from "@/components/ui/BottomSheet";
 import { Card, CardSegment } from "@/components/ui/Card";
@@ -9,11 +9,14 @@ import { ConfirmationSheet } from "@/components/ui/ConfirmationSheet";
 import { Icon } from "@/components/ui/Icon";
 import { IconCircle } from "@/components/ui/IconCircle";
 import { ListRow } from "@/components/ui/ListRow";
+import { ScrollDivider } from "@/components/ui/ScrollDivider";
 import { SearchBox } from "@/components/ui/SearchBox";
+import { StatusView } from "@/components/ui/StatusView";
 import { ThemedText } from "@/components/ui/ThemedText";
 import { useFormats } from "@/hooks/use-formats";
 import { useIsNarrowLayout } from "@/hooks/use-is-narrow-layout";
 import { useRecords } from "@/hooks/use-records";
+import { useScrollEdges } from "@/hooks/use-scroll-edges";
 import { useToday } from "@/hooks/use-today";
 import { getNextOccurrenceByContactId } from "@/logic/occasions";
 import type { Contact } from "@/logic/records";
@@ -42,6 +45,7 @@ function RecipientList({
   const [query, setQuery] = useState("");
   const searchIndex = useMemo(() => buildSearchIndex(records.contacts, []), [records.contacts]);
   const occurrences = useMemo(() => getNextOccurrenceByContactId(records, today), [records, today]);
+  const { hasContentAbove, hasContentBelow, scrollProps } = useScrollEdges();
   const results = searchContacts(searchIndex, query);
 
   function selectContact(contact: Contact | null): void {
@@ -80,30 +84,31 @@ function RecipientList({
   return (
     <>
       <SearchBox label={t("giftIdeas.recipient.search")} query={query} onChange={setQuery} />
-      <FlatList
-        data={results}
-        keyExtractor={({ contact }) => contact.id}
-        renderItem={renderRow}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        ListHeaderComponent={
-          onClear && query === "" ? (
-            <Card style={styles.clearCard}>
-              <ListRow
-                leading={!isNarrow && <IconCircle icon="people-outline" />}
-                title={t("giftIdeas.recipient.nobody")}
-                accessory={null}
-                onPress={() => selectContact(null)}
-              />
-            </Card>
-          ) : null
-        }
-        ListEmptyComponent={
-          <ThemedText color="textSecondary" align="center" style={styles.noMatch}>
-            {t("giftIdeas.recipient.noMatch", { query: query.trim() })}
-          </ThemedText>
-        }
-      />
+      <View style={styles.list}>
+        <ScrollDivider isVisible={hasContentAbove} />
+        <FlatList
+          {...scrollProps}
+          data={results}
+          keyExtractor={({ contact }) => contact.id}
+          renderItem={renderRow}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+          ListHeaderComponent={
+            onClear && query === "" ? (
+              <Card style={styles.clearCard}>
+                <ListRow
+                  leading={!isNarrow && <IconCircle icon="people-outline" />}
+                  title={t("giftIdeas.recipient.nobody")}
+                  accessory={null}
+                  onPress={() => selectContact(null)}
+                />
+              </Card>
+            ) : null
+          }
+          ListEmptyComponent={<StatusView icon="search" title={t("giftIdeas.recipient.noMatch")} />}
+        />
+        <ScrollDivider isVisible={hasContentBelow} />
+      </View>
     </>
   );
 }
@@ -146,5 +151,5 @@ export function RecipientSheet(props: RecipientSheetProps): ReactNode {
 
 const styles = StyleSheet.create({
   clearCard: { marginBottom: SPACE.md },
-  noMatch: { marginTop: SPACE.xl },
+  list: { flex: 1 },
 });

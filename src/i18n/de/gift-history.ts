@@ -6,7 +6,6 @@ export const giftHistory: Translations["giftHistory"] = {
   edit: "Geschenk bearbeiten",
   emptyTitle: "Noch keine Geschenke",
   emptyMessage: "Sammle hier Ideen und frühere Geschenke, damit du nichts doppelt schenkst.",
-  showAll: "Alle {{giftCount}} Geschenke anzeigen",
   status: { idea: "Idee", ordered: "Bestellt", given: "Verschenkt" },
   fields: {
     title: "Geschenk",

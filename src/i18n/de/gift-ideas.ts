@@ -2,7 +2,7 @@ import type { Translations } from "../en";
 
 export const giftIdeas: Translations["giftIdeas"] = {
   reshuffle: "Neu mischen",
-  moreLikeThis: "Mehr davon",
+  moreLikeThis: "Ähnliche Ideen",
   similarTo: "Ähnlich wie „{{title}}“",
   actionsFor: "Optionen für {{title}}",
   viewDetails: "Details ansehen",
@@ -16,13 +16,13 @@ export const giftIdeas: Translations["giftIdeas"] = {
   },
   recipient: {
     title: "Für wen suchst du?",
-    hint: "So passen die Ideen besser",
+    hint: "Dann passen die Ideen besser",
     name: "Für {{name}}",
-    nameAndAge: "Für {{name}}, {{age}}",
-    changeHint: "Wählt eine andere Person",
-    search: "Name suchen",
-    nobody: "Niemand Bestimmtes",
-    noMatch: "Niemand passt zu „{{query}}“.",
+    nameAndAge: "Für {{name}},\u00A0{{age}}",
+    changeHint: "Wählt einen anderen Kontakt",
+    search: "Kontakte suchen",
+    nobody: "Ohne Kontakt stöbern",
+    noMatch: "Niemand heißt so",
   },
   notes: { title: "Notizen zu {{name}}", quote: "„{{text}}“" },
   filters: {
@@ -57,15 +57,16 @@ export const giftIdeas: Translations["giftIdeas"] = {
   exhausted: {
     title: "Du hast alle Treffer gesehen",
     message: "Schau sie dir noch einmal an oder probiere andere Filter.",
-    restart: "Von vorn beginnen",
+    restart: "Neu starten",
   },
   changeFilters: "Filter ändern",
   offline: {
     title: "Geh online, um Geschenke zu sehen",
-    message: "Deine Kontakte, Notizen und gemerkten Ideen sind weiter da.",
+    message: "Deine Kontakte, Notizen und gemerkten Ideen sind weiterhin da.",
+    unreachableMessage: "Dearday ist gerade nicht erreichbar. Prüfe deine Verbindung.",
   },
   failed: {
-    title: "Laden fehlgeschlagen",
+    title: "Das Laden hat nicht geklappt",
     message: "Der Fehler liegt bei uns.",
   },
 };

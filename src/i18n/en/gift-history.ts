@@ -4,7 +4,6 @@ export const giftHistory = {
   edit: "Edit gift",
   emptyTitle: "No gifts yet",
   emptyMessage: "Keep ideas and past gifts here, so you never give the same thing twice.",
-  showAll: "Show all {{giftCount}} gifts",
   status: { idea: "Idea", ordered: "Ordered", given: "Given" },
   fields: { title: "Gift", price: "Price in € (optional)", status: "Status", occasion: "Occasion" },
   titlePlaceholder: "Concert tickets",

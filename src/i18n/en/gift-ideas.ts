@@ -16,11 +16,11 @@ export const giftIdeas = {
     title: "Who is it for?",
     hint: "Choose someone for ideas that fit",
     name: "For {{name}}",
-    nameAndAge: "For {{name}}, {{age}}",
+    nameAndAge: "For {{name}},\u00A0{{age}}",
     changeHint: "Changes the recipient",
     search: "Search contacts",
     nobody: "No one in particular",
-    noMatch: "No one matches “{{query}}”.",
+    noMatch: "No one by that name",
   },
   notes: { title: "Notes about {{name}}", quote: "“{{text}}”" },
   filters: {
@@ -61,6 +61,7 @@ export const giftIdeas = {
   offline: {
     title: "Go online to see gifts",
     message: "Your contacts, notes and saved ideas are still here.",
+    unreachableMessage: "We can’t reach Dearday right now. Check your connection and try again.",
   },
   failed: {
     title: "Couldn’t load gifts",

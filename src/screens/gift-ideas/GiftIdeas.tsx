@@ -4,6 +4,7 @@ import { RecipientSheet } from "@/components/gifts/RecipientSheet";
 import { type RecipientIds, useRecipient } from "@/components/gifts/use-recipient";
 import { Screen } from "@/components/ui/Screen";
 import { useSheet } from "@/hooks/use-sheet";
+import type { Contact } from "@/logic/records";
 import { GiftSearchView } from "./GiftSearchView";
 import { RecipientCard } from "./RecipientCard";
 
@@ -23,6 +24,12 @@ export function GiftIdeas({ headerButton, initialRecipientIds }: GiftIdeasProps)
     recipient?.age,
     recipient?.contact.interests,
   ]);
+
+  function selectRecipient(contact: Contact): void {
+    // Selecting the current contact again keeps `occasionId`.
+    if (contact.id !== recipientIds.contactId) setRecipientIds({ contactId: contact.id });
+  }
+
   return (
     <Screen>
       <GiftSearchView
@@ -37,7 +44,7 @@ export function GiftIdeas({ headerButton, initialRecipientIds }: GiftIdeasProps)
         isOpen={recipientSheet.isOpen}
         onClose={recipientSheet.closeSheet}
         selectedContactId={recipient?.contact.id}
-        onSelect={({ id }) => id !== recipientIds.contactId && setRecipientIds({ contactId: id })}
+        onSelect={selectRecipient}
         onClear={() => setRecipientIds({})}
       />
     </Screen>

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Banner } from "@/components/ui/Banner";
+import { GiftsOfflineBanner } from "@/components/gifts/GiftsOfflineBanner";
 import { IconButton } from "@/components/ui/IconButton";
 import { LinkButton } from "@/components/ui/LinkButton";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
@@ -41,6 +41,11 @@ export function GiftSearchView({
   const hasProducts = products.length > 0;
   const ReshuffleButton = useIsNarrowLayout() ? IconButton : LinkButton;
 
+  function loadNextPage(): void {
+    if (!query.hasNextPage || query.isError) return;
+    void query.fetchNextPage({ cancelRefetch: false });
+  }
+
   return (
     <>
       <ScreenHeader button={headerButton} title={title}>
@@ -54,21 +59,14 @@ export function GiftSearchView({
       </ScreenHeader>
       {!isOnline && hasProducts && (
         <View style={styles.banner}>
-          <Banner
-            severity="warning"
-            icon="cloud-offline-outline"
-            title={t("giftIdeas.offline.title")}
-          />
+          <GiftsOfflineBanner />
         </View>
       )}
       <ProductGrid
         products={products}
         recipient={recipient}
         search={search}
-        onEndReached={() => {
-          if (query.hasNextPage && !query.isError)
-            void query.fetchNextPage({ cancelRefetch: false });
-        }}
+        onEndReached={loadNextPage}
         header={
           <>
             {children}

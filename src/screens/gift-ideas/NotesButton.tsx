@@ -47,6 +47,7 @@ export function NotesButton({ name, notes }: NotesButtonProps): ReactNode {
               key={note.id}
               title={note.body}
               subtitle={formatFullDate(getLocalDate(Date.parse(note.created_at), timezone))}
+              style={styles.note}
             />
           ))}
         </CardList>
@@ -56,6 +57,7 @@ export function NotesButton({ name, notes }: NotesButtonProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  note: { paddingHorizontal: SPACE.md },
   button: {
     alignItems: "center",
     justifyContent: "center",

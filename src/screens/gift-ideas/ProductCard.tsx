@@ -61,7 +61,7 @@ export function ProductCard({
           <ThemedText variant="small" color="textSecondary" numberOfLines={1}>
             {product.partner}
           </ThemedText>
-          <ThemedText variant="title" style={styles.price}>
+          <ThemedText variant={isNarrow ? "bodyStrong" : "title"} style={styles.price}>
             {price}
           </ThemedText>
         </View>

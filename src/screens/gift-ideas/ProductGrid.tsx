@@ -7,7 +7,9 @@ import { RecipientSheet } from "@/components/gifts/RecipientSheet";
 import { useBookmarks } from "@/components/gifts/use-bookmarks";
 import { getProductQueryKey } from "@/components/gifts/use-product";
 import { getRecipientIds } from "@/components/gifts/use-recipient";
+import { ScrollDivider } from "@/components/ui/ScrollDivider";
 import { useBottomPadding } from "@/hooks/use-bottom-padding";
+import { useScrollEdges } from "@/hooks/use-scroll-edges";
 import { useSheet } from "@/hooks/use-sheet";
 import type { GiftSearch } from "@/logic/gift-search";
 import { getPurchaseStatus, type Recipient } from "@/logic/gifts";
@@ -40,10 +42,12 @@ export function ProductGrid({
   const { columnCount, columnWidth } = useGridLayout();
   const { isBookmarked, toggleBookmark, recipientSheetProps } = useBookmarks(recipient);
   const actionsSheet = useSheet<Product>();
+  const { hasContentAbove, scrollProps } = useScrollEdges();
   const listRef = useRef<FlatList<Product>>(null);
   const isEmpty = products.length === 0;
   const routeParams = { ...getRecipientIds(recipient), search };
 
+  // A new search starts with no products, at the top of the list.
   useEffect(() => {
     if (isEmpty) listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [isEmpty]);
@@ -53,9 +57,16 @@ export function ProductGrid({
     navigation.navigate("ProductDetail", { ...routeParams, productId: product.id });
   }
 
+  function findSimilarProducts(product: Product): void {
+    // From a SimilarGiftIdeas screen, navigate() would only replace its parameters.
+    navigation.dispatch(StackActions.push("SimilarGiftIdeas", { ...routeParams, product }));
+  }
+
   return (
     <>
+      <ScrollDivider isVisible={hasContentAbove} />
       <FlatList
+        {...scrollProps}
         ref={listRef}
         testID="product-grid"
         // FlatList cannot change numColumns without being remounted.
@@ -95,9 +106,7 @@ export function ProductGrid({
           isBookmarked={isBookmarked(actionsSheet.value)}
           onOpen={openProduct}
           onToggleBookmark={toggleBookmark}
-          onFindSimilar={(product) =>
-            navigation.dispatch(StackActions.push("SimilarGiftIdeas", { ...routeParams, product }))
-          }
+          onFindSimilar={findSimilarProducts}
         />
       )}
       <RecipientSheet {...recipientSheetProps} />

@@ -37,8 +37,9 @@ export function SearchStatus({
       />
     );
   }
-  if (!query.data || query.hasNextPage)
+  if (!query.data || query.hasNextPage) {
     return <ProductGridSkeleton rowCount={hasProducts ? 1 : 3} />;
+  }
 
   const filtersLink = (
     <LinkButton size="regular" label={t("giftIdeas.changeFilters")} onPress={onOpenFilters} />

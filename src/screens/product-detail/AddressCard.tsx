@@ -11,12 +11,14 @@ export function AddressCard({ contact }: { contact: Contact }): ReactNode {
   const { t } = useTranslation();
   const sheet = useSheet();
   const { address } = contact;
+  const shortAddress = address && getAddressLines(address).slice(0, 2).join(", ");
   return (
     <Card>
       <ListRow
         icon="home-outline"
-        title={address ? getAddressLines(address).join(", ") : t("product.address.add")}
+        title={shortAddress ?? t("product.address.add")}
         titleVariant="smallStrong"
+        maxTitleLines={2}
         subtitle={t(address ? "product.address.copyHint" : "product.address.addHint")}
         onPress={() => sheet.openSheet()}
       />

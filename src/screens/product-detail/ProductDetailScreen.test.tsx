@@ -23,6 +23,15 @@ describe("the product", () => {
     expect(screen.getByText("Anna likes hiking")).toBeVisible();
   });
 
+  it("expands a long description on request", async () => {
+    const description = "A light pack for day tours. ".repeat(20).trim();
+    await renderProductDetail({ products: [{ ...DAYPACK, description }] });
+
+    await pressButton("Read more");
+
+    expect(screen.getByText(description).props.numberOfLines).toBeUndefined();
+  });
+
   it("leads to similar products", async () => {
     await renderProductDetail();
 
@@ -67,6 +76,17 @@ describe("Send to Anna", () => {
     expect(services.clipboard.copyText).toHaveBeenCalledWith(
       "Anna Berger\nLindenweg 4\n79098 Freiburg",
     );
+  });
+
+  it("reports an address that could not be copied", async () => {
+    const { services } = await renderProductDetail();
+    services.clipboard.copyText.mockResolvedValue(false);
+    await pressButton("Send to Anna");
+    await findOrderPrompt();
+
+    await pressButton("Not yet");
+
+    expect(await screen.findByText(/^Couldn’t copy the address/)).toBeVisible();
   });
 
   it("opens the shop once on a double tap", async () => {
@@ -130,7 +150,7 @@ describe("Send to Anna", () => {
     expect(await screen.findByRole("button", { name: "Send to Anna" })).toBeEnabled();
   });
 
-  it("continues with an address that is added on the way", async () => {
+  it("continues with an address that is added after the tap", async () => {
     const { services } = await renderProductDetail(WITHOUT_ADDRESS);
     await pressButton("Send to Anna");
     await pressButton("Add a delivery address");

@@ -1,5 +1,4 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { BookmarkButton } from "@/components/gifts/BookmarkButton";
 import { GiftsErrorView } from "@/components/gifts/GiftsErrorView";
@@ -8,11 +7,9 @@ import { useBookmarks } from "@/components/gifts/use-bookmarks";
 import { useBudget } from "@/components/gifts/use-budget";
 import { useProduct } from "@/components/gifts/use-product";
 import { getRecipientIds, useRecipient } from "@/components/gifts/use-recipient";
-import { Button } from "@/components/ui/Button";
 import { Screen } from "@/components/ui/Screen";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
 import { ScrollBody } from "@/components/ui/ScrollBody";
-import { StatusView } from "@/components/ui/StatusView";
 import { useIsNarrowLayout } from "@/hooks/use-is-narrow-layout";
 import { useIsOnline } from "@/hooks/use-is-online";
 import { useServices } from "@/hooks/use-services";
@@ -22,6 +19,7 @@ import type { StackScreenProps } from "@/navigation/routes";
 import { getErrorBody } from "@/services/api/api-error";
 import { SPACE } from "@/theme/metrics";
 import { CheckoutFooter } from "./CheckoutFooter";
+import { DiscontinuedView } from "./DiscontinuedView";
 import { PartnerNotice } from "./PartnerNotice";
 import { ProductOverview } from "./ProductOverview";
 import { ProductSkeleton } from "./ProductSkeleton";
@@ -30,7 +28,6 @@ export function ProductDetailScreen({
   navigation,
   route: { params },
 }: StackScreenProps<"ProductDetail">): ReactNode {
-  const { t } = useTranslation();
   const isNarrow = useIsNarrowLayout();
   const { generateId } = useServices();
   const isOnline = useIsOnline();
@@ -62,23 +59,10 @@ export function ProductDetailScreen({
   }
 
   function renderStatus(): ReactNode {
-    if (isDiscontinued) {
-      return (
-        <StatusView
-          icon="storefront"
-          title={t("product.discontinued.title")}
-          message={t("product.discontinued.message")}
-        >
-          <Button
-            icon="gift-outline"
-            label={t("product.discontinued.findOther")}
-            onPress={openGiftIdeas}
-          />
-        </StatusView>
-      );
-    }
-    if (!isOnline || query.isError)
+    if (isDiscontinued) return <DiscontinuedView onFindOther={openGiftIdeas} />;
+    if (!isOnline || query.isError) {
       return <GiftsErrorView error={query.error} onRetry={query.refetch} />;
+    }
     return <ProductSkeleton />;
   }
 

@@ -7,12 +7,14 @@ import { LinkButton } from "@/components/ui/LinkButton";
 import { ThemedText } from "@/components/ui/ThemedText";
 import { WrappingRow } from "@/components/ui/WrappingRow";
 import { useFormats } from "@/hooks/use-formats";
+import { useIsNarrowLayout } from "@/hooks/use-is-narrow-layout";
 import { type FitReason, type GiftFilters, listFitReasons } from "@/logic/gift-search";
 import { getPurchaseStatus, type Recipient } from "@/logic/gifts";
 import { getShortName } from "@/logic/names";
 import type { Product } from "@/logic/records";
 import { SPACE } from "@/theme/metrics";
 import { AddressCard } from "./AddressCard";
+import { ProductDescription } from "./ProductDescription";
 
 const MAX_LARGE_TITLE_LENGTH = 48;
 // Matches the first letter of "Hiking", but not of "DIY".
@@ -33,6 +35,8 @@ export function ProductOverview({
 }: ProductOverviewProps): ReactNode {
   const { t } = useTranslation();
   const { formatPrice } = useFormats();
+  const isNarrow = useIsNarrowLayout();
+  const hasLargeTitle = !isNarrow && product.title.length <= MAX_LARGE_TITLE_LENGTH;
   const name = getShortName(recipient?.contact.name ?? "");
   const purchaseStatus = getPurchaseStatus(recipient?.gifts ?? [], product.id);
 
@@ -52,10 +56,7 @@ export function ProductOverview({
         <ThemedText variant="small" color="textSecondary">
           {product.partner} · {t(`labels.category.${product.category}`)}
         </ThemedText>
-        <ThemedText
-          role="heading"
-          variant={product.title.length > MAX_LARGE_TITLE_LENGTH ? "title" : "largeTitle"}
-        >
+        <ThemedText role="heading" variant={hasLargeTitle ? "largeTitle" : "title"}>
           {product.title}
         </ThemedText>
         <WrappingRow style={styles.priceRow}>
@@ -79,15 +80,13 @@ export function ProductOverview({
           ))}
         </WrappingRow>
       </View>
+      {product.description !== "" && <ProductDescription description={product.description} />}
       {recipient && <AddressCard contact={recipient.contact} />}
-      {product.description !== "" && (
-        <ThemedText color="textSecondary">{product.description}</ThemedText>
-      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   overview: { gap: SPACE.md },
-  priceRow: { justifyContent: "space-between", rowGap: 0 },
+  priceRow: { justifyContent: "space-between", rowGap: 0, marginBottom: SPACE.xs },
 });

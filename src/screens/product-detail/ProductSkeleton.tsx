@@ -13,6 +13,7 @@ export function ProductSkeleton(): ReactNode {
       <SkeletonBlock width="25%" height={22} />
       <SkeletonBlock width="100%" height={16} />
       <SkeletonBlock width="60%" height={16} />
+      <SkeletonBlock width="100%" height={64} borderRadius={RADIUS.card} />
     </Skeleton>
   );
 }

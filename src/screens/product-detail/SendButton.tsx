@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ContactAddressSheet } from "@/components/ContactAddressSheet";
+import { GiftsOfflineBanner } from "@/components/gifts/GiftsOfflineBanner";
 import { Banner } from "@/components/ui/Banner";
 import { BottomSheet } from "@/components/ui/BottomSheet";
 import { Button } from "@/components/ui/Button";
@@ -44,13 +45,7 @@ export function SendButton({ product, recipient }: SendButtonProps): ReactNode {
 
   return (
     <>
-      {!isOnline && (
-        <Banner
-          severity="warning"
-          icon="cloud-offline-outline"
-          title={t("giftIdeas.offline.title")}
-        />
-      )}
+      {!isOnline && <GiftsOfflineBanner />}
       {isOnline && hasFailed && (
         <Banner severity="error" icon="storefront-outline" title={t("product.shopUnavailable")} />
       )}

@@ -1,11 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 import { useMutation } from "@tanstack/react-query";
+import { useTranslation } from "react-i18next";
 import { CHECKOUT_MUTATION_KEY, usePendingCheckout } from "@/components/gifts/use-pending-checkout";
 import { useServices } from "@/hooks/use-services";
+import { useSnackbar } from "@/hooks/use-snackbar";
 import { useStores } from "@/hooks/use-stores";
 import { createPendingCheckout, getDeliveryText } from "@/logic/checkout";
 import type { Recipient } from "@/logic/gifts";
-import type { Product } from "@/logic/records";
+import type { Contact, Product } from "@/logic/records";
 import { isShopAvailable } from "@/services/checkout/shop-availability";
 
 interface CheckoutControls {
@@ -15,10 +17,19 @@ interface CheckoutControls {
 }
 
 export function useCheckout(product: Product): CheckoutControls {
+  const { t } = useTranslation();
+  const showSnackbar = useSnackbar();
   const { fetch, clipboard, checkoutBrowser, clock, generateId, haptics } = useServices();
   const { flushStorage, queryClient } = useStores();
   const navigation = useNavigation();
   const [, setPendingCheckout] = usePendingCheckout();
+
+  async function copyAddress(contact: Contact): Promise<void> {
+    const deliveryText = getDeliveryText(contact);
+    if (deliveryText === null) return;
+    const isCopied = await clipboard.copyText(deliveryText);
+    if (!isCopied) showSnackbar({ text: t("product.address.copyFailed") });
+  }
 
   async function runCheckout(recipient: Recipient): Promise<void> {
     if (!(await isShopAvailable(fetch, product.deeplink_url))) {
@@ -27,9 +38,7 @@ export function useCheckout(product: Product): CheckoutControls {
     // The user can leave the screen during the link check.
     if (!navigation.isFocused()) return;
 
-    const deliveryText = getDeliveryText(recipient.contact);
-    if (deliveryText !== null) await clipboard.copyText(deliveryText);
-
+    await copyAddress(recipient.contact);
     const checkout = createPendingCheckout(product, recipient, {
       giftId: generateId(),
       now: clock.getTime(),
