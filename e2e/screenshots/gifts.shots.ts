@@ -82,15 +82,14 @@ test("Gift ideas without a contact", async ({ page, t, context, openApp, capture
   await getProductCards(page).first().waitFor();
   await captureScreen("gift-ideas-no-recipient");
 
+  await context.setOffline(true);
+  await page.getByText(t("giftIdeas.offline.title")).waitFor();
+  await captureScreen("gift-ideas-offline-banner");
+
   await page.getByRole("button", { name: t("giftIdeas.recipient.title") }).click();
   await captureScreen("gift-ideas-recipients");
   await page.getByRole("searchbox").fill("Xaver");
   await captureScreen("gift-ideas-recipients-no-match");
-  await page.keyboard.press("Escape");
-
-  await context.setOffline(true);
-  await page.getByText(t("giftIdeas.offline.title")).waitFor();
-  await captureScreen("gift-ideas-offline-banner");
 });
 
 test("Gift ideas request states", async ({ page, t, context, openApp, captureScreen }) => {

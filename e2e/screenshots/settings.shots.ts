@@ -24,6 +24,9 @@ test("Settings and its editors", async ({ page, t, captureScreen }) => {
   await expect(page.getByRole("button", { name: t("settings.reminderTime") })).toBeVisible();
   await captureScreen("settings");
 
+  await page.getByText(/^Dearday \d/).evaluate((element) => element.scrollIntoView());
+  await captureScreen("settings-end");
+
   const rowNamesBySheet = {
     name: "@example.com",
     time: t("settings.reminderTime"),
@@ -36,9 +39,6 @@ test("Settings and its editors", async ({ page, t, captureScreen }) => {
     await captureScreen(`settings-${sheetName}`);
     await closeSheet(page);
   }
-
-  await page.getByText(/^Dearday \d/).evaluate((element) => element.scrollIntoView());
-  await captureScreen("settings-end");
 });
 
 test("the export", async ({ page, context, t, captureScreen }) => {

@@ -1,7 +1,7 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
-import { Controller, useForm } from "react-hook-form";
+import { Controller, useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import type { SheetVisibility } from "@/components/ui/BottomSheet";
 import { EditorSheet } from "@/components/ui/EditorSheet";
@@ -9,6 +9,7 @@ import { FormTextField } from "@/components/ui/FormTextField";
 import { useFormats } from "@/hooks/use-formats";
 import { useRecords } from "@/hooks/use-records";
 import { useSaveEdits } from "@/hooks/use-save-edits";
+import { useUnsavedText } from "@/hooks/use-unsaved-text";
 import { buildDeleteEdits } from "@/logic/edits";
 import { applyGiftForm, type GiftFormValues, giftFormSchema } from "@/logic/gift-form";
 import type { Contact, Draft, Gift } from "@/logic/records";
@@ -37,6 +38,8 @@ export function GiftSheet({ contact, gift, isOpen, onClose }: GiftSheetProps): R
       occasion: { occasion_id: gift.occasion_id, occurrence_date: gift.occurrence_date },
     },
   });
+  const isTitleDirty = Boolean(formState.dirtyFields.title);
+  useUnsavedText(useWatch({ control, name: "title" }), isOpen && isTitleDirty);
   const isNew = gift.title === "";
   const productId = gift.product_id;
 

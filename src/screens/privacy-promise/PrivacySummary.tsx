@@ -1,11 +1,10 @@
-import { LinearGradient } from "expo-linear-gradient";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { GradientCard } from "@/components/ui/GradientCard";
 import { Icon } from "@/components/ui/Icon";
 import { ThemedText } from "@/components/ui/ThemedText";
-import { COUNTDOWN_GRADIENT } from "@/theme/colors";
-import { RADIUS, SPACE } from "@/theme/metrics";
+import { SPACE } from "@/theme/metrics";
 import { MAX_FONT_SCALES, TEXT_STYLES } from "@/theme/typography";
 
 export function PrivacySummary(): ReactNode {
@@ -14,12 +13,7 @@ export function PrivacySummary(): ReactNode {
   const { fontScale } = useWindowDimensions();
   const lineHeight = TEXT_STYLES.body.lineHeight * Math.min(fontScale, MAX_FONT_SCALES.body);
   return (
-    <LinearGradient
-      colors={COUNTDOWN_GRADIENT}
-      start={{ x: 0, y: 0 }}
-      end={{ x: 1, y: 1 }}
-      style={styles.card}
-    >
+    <GradientCard style={styles.card}>
       <Icon name="shield-checkmark" color="white" size={SPACE.xxl} />
       <ThemedText variant="largeTitle" color="white" role="heading">
         {t("privacy.headline")}
@@ -34,17 +28,12 @@ export function PrivacySummary(): ReactNode {
           </ThemedText>
         </View>
       ))}
-    </LinearGradient>
+    </GradientCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {
-    gap: SPACE.md,
-    paddingHorizontal: SPACE.lg,
-    paddingVertical: SPACE.xl,
-    borderRadius: RADIUS.card,
-  },
+  card: { gap: SPACE.md, paddingVertical: SPACE.xl },
   statement: { flexDirection: "row", gap: SPACE.md },
   icon: { justifyContent: "center" },
   text: { flex: 1 },

@@ -3,12 +3,12 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { ContactAvatar } from "@/components/ContactAvatar";
 import { Button } from "@/components/ui/Button";
+import { ButtonRow } from "@/components/ui/ButtonRow";
 import { Card } from "@/components/ui/Card";
 import { IconCircle } from "@/components/ui/IconCircle";
 import { IconLabel } from "@/components/ui/IconLabel";
 import { ListRow } from "@/components/ui/ListRow";
 import { ThemedText } from "@/components/ui/ThemedText";
-import { WrappingRow } from "@/components/ui/WrappingRow";
 import { useFormats } from "@/hooks/use-formats";
 import type { Contact } from "@/logic/records";
 import type { RejectedChange } from "@/services/sync/rejected-changes";
@@ -66,13 +66,12 @@ export function RejectedChangeCard({
           </View>
         )}
         <IconLabel icon="alert-circle" color="gift" label={getCauseText(t, formats, rejection)} />
-        <WrappingRow>
+        <ButtonRow>
           <Button
             size="small"
             icon={isCorrectable ? "create-outline" : "refresh"}
             label={t(isCorrectable ? "sync.correct" : "common.retry")}
             onPress={isCorrectable ? onCorrect : onResend}
-            style={styles.button}
           />
           <Button
             size="small"
@@ -80,9 +79,8 @@ export function RejectedChangeCard({
             icon="trash-outline"
             label={t("common.discard.confirm")}
             onPress={onDiscard}
-            style={styles.button}
           />
-        </WrappingRow>
+        </ButtonRow>
       </View>
     </Card>
   );
@@ -91,5 +89,4 @@ export function RejectedChangeCard({
 const styles = StyleSheet.create({
   details: { gap: SPACE.md, paddingHorizontal: SPACE.lg, paddingBottom: SPACE.lg },
   excerpt: { borderLeftWidth: 2, paddingLeft: SPACE.md },
-  button: { flexGrow: 1, minWidth: "45%" },
 });

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Avatar } from "@/components/ui/Avatar";
+import { UserAvatar } from "@/components/UserAvatar";
 import { Card } from "@/components/ui/Card";
 import { ListRow } from "@/components/ui/ListRow";
 import { ThemedText } from "@/components/ui/ThemedText";
@@ -18,7 +18,7 @@ export function ProfileCard(): ReactNode {
     <>
       <Card>
         <ListRow
-          leading={<Avatar name={displayName || email} colorKey={email} />}
+          leading={<UserAvatar name={displayName || email} />}
           title={displayName || t("settings.name.add")}
           titleVariant="bodyStrong"
           maxTitleLines={2}

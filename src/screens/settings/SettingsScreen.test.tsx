@@ -86,7 +86,7 @@ describe("the display name", () => {
 
     await pressButton("Save");
 
-    expect(await screen.findByRole("button", { name: /Mara Roth/ })).toBeVisible();
+    expect(await screen.findByHintText("Changes your name")).toHaveTextContent(/Mara Roth/);
   });
 });
 
