@@ -8,7 +8,7 @@ import { applyOpacity } from "@/theme/colors";
 import { DURATION_MS, ICON_SIZE, RADIUS } from "@/theme/metrics";
 import { useTheme } from "@/theme/use-theme";
 
-export const HERO_ASPECT_RATIO = 1.4;
+export const HERO_ASPECT_RATIO = 1.6;
 
 const PLACEHOLDER_ICON_SIZES = { thumbnail: ICON_SIZE.large, card: 48, hero: 72 };
 
