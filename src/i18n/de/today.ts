@@ -35,8 +35,8 @@ export const today: Translations["today"] = {
     call: "Anruf",
     callDue: "Zeit anzurufen",
     giftSearch: "Geschenk suchen",
-    daysLeft_one: "Noch {{count}} Tag",
-    daysLeft_other: "Noch {{count}} Tage",
+    daysLeft_one: "{{count}} Tag",
+    daysLeft_other: "{{count}} Tage",
     daysAgo: "Vor {{dayCount}} Tagen",
   },
   actions: {

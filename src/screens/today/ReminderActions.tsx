@@ -7,6 +7,7 @@ import { Button } from "@/components/ui/Button";
 import { IconButton } from "@/components/ui/IconButton";
 import { LinkButton } from "@/components/ui/LinkButton";
 import { WrappingRow } from "@/components/ui/WrappingRow";
+import { useIsNarrowLayout } from "@/hooks/use-is-narrow-layout";
 import { useToday } from "@/hooks/use-today";
 import { getSnoozeOptions } from "@/logic/edits";
 import type { Reminder } from "@/logic/reminders";
@@ -66,10 +67,22 @@ function useReminderActions({
   return [findGiftAction, ...snoozeActions];
 }
 
+function DoneButton({ reminder, onMarkDone }: ReminderActionsProps): ReactNode {
+  const { t } = useTranslation();
+  const isNarrow = useIsNarrowLayout();
+  const label = t("today.actions.done");
+  const action: ButtonAction = {
+    icon: "checkmark-circle-outline",
+    label,
+    "aria-label": `${label}: ${reminder.contact.name}`,
+    onPress: () => onMarkDone(reminder),
+  };
+  if (isNarrow) return <IconButton {...action} color="link" />;
+  return <LinkButton {...action} hitSlop={0} style={styles.doneButton} />;
+}
+
 /** One line of actions: the first one or two with a label, the others as icons, then Done. */
 export function ReminderActions(props: ReminderActionsProps): ReactNode {
-  const { reminder, onMarkDone } = props;
-  const { t } = useTranslation();
   const actions = useReminderActions(props);
   const { width, fontScale } = useWindowDimensions();
   const labelCount = width / fontScale < MIN_WIDTH_FOR_TWO_LABELS ? 1 : 2;
@@ -84,16 +97,7 @@ export function ReminderActions(props: ReminderActionsProps): ReactNode {
         {actions.slice(labelCount).map((action) => (
           <IconButton key={action.icon} {...action} color="link" />
         ))}
-        {reminder.type !== "call" && (
-          <LinkButton
-            icon="checkmark-circle-outline"
-            label={t("today.actions.done")}
-            aria-label={`${t("today.actions.done")}: ${reminder.contact.name}`}
-            hitSlop={0}
-            onPress={() => onMarkDone(reminder)}
-            style={styles.doneButton}
-          />
-        )}
+        {props.reminder.type !== "call" && <DoneButton {...props} />}
       </View>
     </WrappingRow>
   );
@@ -109,6 +113,6 @@ const styles = StyleSheet.create({
     paddingBottom: SPACE.md,
   },
   buttons: { flexShrink: 1 },
-  trailing: { flexDirection: "row" },
+  trailing: { flexDirection: "row", alignItems: "center" },
   doneButton: { gap: 6, paddingLeft: SPACE.xs, paddingRight: SPACE.md },
 });
