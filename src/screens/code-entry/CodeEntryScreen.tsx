@@ -99,7 +99,8 @@ export function CodeEntryScreen({ route }: StackScreenProps<"CodeEntry">): React
       <ScrollBody contentContainerStyle={styles.content}>
         {!isNarrow && <IconCircle icon="mail" />}
         <IntroHeading title={t("auth.code.title")}>
-          {t("auth.code.sentTo")}{" "}
+          {t("auth.code.sentTo")}
+          {"\n"}
           <ThemedText variant="bodyStrong">{addBreakOpportunity(email)}</ThemedText>
         </IntroHeading>
         <View style={styles.form}>

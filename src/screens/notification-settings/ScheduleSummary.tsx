@@ -11,7 +11,18 @@ import type { LocalSchedule } from "@/services/notifications/local-schedule";
 import { RADIUS, SPACE } from "@/theme/metrics";
 import { NextNotification } from "./NextNotification";
 
-const SKELETON_HEIGHT = 206;
+function ScheduleSkeleton(): ReactNode {
+  return (
+    <Skeleton>
+      <Card style={styles.skeleton}>
+        <SkeletonBlock width="45%" height={16} />
+        <SkeletonBlock width="35%" height={40} />
+        <SkeletonBlock width="40%" height={16} />
+        <SkeletonBlock width="100%" height={64} borderRadius={RADIUS.card} />
+      </Card>
+    </Skeleton>
+  );
+}
 
 function EmptySchedule(): ReactNode {
   const { t } = useTranslation();
@@ -31,13 +42,7 @@ function EmptySchedule(): ReactNode {
 export function ScheduleSummary({ schedule }: { schedule: LocalSchedule | null }): ReactNode {
   const { t } = useTranslation();
   const scheduler = useReminderScheduler();
-  if (schedule === null) {
-    return (
-      <Skeleton>
-        <SkeletonBlock height={SKELETON_HEIGHT} borderRadius={RADIUS.sheet} />
-      </Skeleton>
-    );
-  }
+  if (schedule === null) return <ScheduleSkeleton />;
 
   const { nextNotification, coverage, hasFailed } = schedule;
   if (nextNotification === null && !hasFailed) return <EmptySchedule />;
@@ -61,5 +66,6 @@ export function ScheduleSummary({ schedule }: { schedule: LocalSchedule | null }
 
 const styles = StyleSheet.create({
   summary: { gap: SPACE.md },
+  skeleton: { alignItems: "center", gap: SPACE.md, padding: SPACE.lg, borderRadius: RADIUS.sheet },
   empty: { alignItems: "center", gap: SPACE.sm, padding: SPACE.xl },
 });
