@@ -24,7 +24,6 @@ export type Product = Schemas["Product"];
 
 export type Category = Schemas["Category"];
 export type DeletableRecordType = Schemas["DeletableRecordType"];
-export type EmailReminderMode = Schemas["EmailReminderMode"];
 export type GiftStatus = Schemas["GiftStatus"];
 export type Interest = Schemas["Interest"];
 export type Locale = Schemas["Locale"];
