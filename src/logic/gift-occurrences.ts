@@ -17,7 +17,7 @@ export function getGiftOccasion(occurrence: Occurrence | null): GiftOccasion {
 }
 
 /** Matches the occasion's nearest occurrence, so a correction on any phone needs no edit of the gift. */
-export function refersToOccurrence(
+function refersToOccurrence(
   { occasion_id, occurrence_date }: GiftOccasion,
   { occasion, date }: Occurrence,
 ): boolean {
