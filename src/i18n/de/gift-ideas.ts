@@ -63,7 +63,7 @@ export const giftIdeas: Translations["giftIdeas"] = {
   offline: {
     title: "Geh online, um Geschenke zu sehen",
     message: "Deine Kontakte, Notizen und gemerkten Ideen sind weiterhin da.",
-    unreachableMessage: "Dearday ist gerade nicht erreichbar. Prüfe deine Verbindung.",
+    unreachableMessage: "Dearday ist gerade nicht erreichbar.",
   },
   failed: {
     title: "Das Laden hat nicht geklappt",

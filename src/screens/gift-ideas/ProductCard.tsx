@@ -52,9 +52,12 @@ export function ProductCard({
             </View>
           )}
         </View>
-        <View style={[styles.fill, styles.text]}>
+        <View style={[styles.fill, styles.text, isNarrow && styles.narrowText]}>
           <View style={styles.fill}>
-            <ThemedText variant="smallStrong" numberOfLines={isNarrow ? 3 : 2}>
+            <ThemedText
+              variant={isNarrow ? "small" : "smallStrong"}
+              numberOfLines={isNarrow ? 3 : 2}
+            >
               {product.title}
             </ThemedText>
           </View>
@@ -90,6 +93,7 @@ export function ProductCard({
 const styles = StyleSheet.create({
   fill: { flexGrow: 1 },
   text: { padding: SPACE.md, paddingBottom: 10 },
+  narrowText: { paddingHorizontal: SPACE.sm },
   price: { marginTop: SPACE.xs },
   status: { position: "absolute", left: SPACE.sm, bottom: SPACE.sm, borderRadius: RADIUS.card },
   bookmark: {
