@@ -20,7 +20,8 @@ const browserNetworkMonitor: NetworkMonitor = {
     const controller = new AbortController();
     window.addEventListener("online", () => listener(true), { signal: controller.signal });
     window.addEventListener("offline", () => listener(false), { signal: controller.signal });
-    listener(navigator.onLine);
+    // navigator.onLine is false on a computer without a network, where the local API still answers.
+    listener(true);
     return () => controller.abort();
   },
 };
