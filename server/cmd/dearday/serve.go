@@ -4,6 +4,8 @@ import (
 	"context"
 	"flag"
 	"io"
+	"os"
+	"runtime/debug"
 
 	"dearday/server/internal/app"
 )
@@ -25,6 +27,9 @@ Optional environment variables:
   LOG_LEVEL              info (default) or warn
   IMAGE_ALLOW_LOOPBACK   true allows product images from loopback addresses`
 
+// The live heap is small, so with Go's default of 100 one large sync triggers several collections.
+const defaultGCPercent = 300
+
 func runServe(ctx context.Context, args []string, output io.Writer) error {
 	if err := parseFlagsOnly(flag.NewFlagSet("serve", flag.ContinueOnError), args, serveUsage); err != nil {
 		return err
@@ -32,6 +37,9 @@ func runServe(ctx context.Context, args []string, output io.Writer) error {
 	dependencies, err := app.LoadDependencies(output)
 	if err != nil {
 		return err
+	}
+	if os.Getenv("GOGC") == "" {
+		debug.SetGCPercent(defaultGCPercent)
 	}
 	return app.Run(ctx, dependencies)
 }
