@@ -49,10 +49,12 @@ export function CountdownHeading({ occurrence }: { occurrence: Occurrence }): Re
   const { contact, occasion, date } = occurrence;
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatWeekdayDayMonth } = useFormats();
+  const { formatShortWeekday, formatDayMonth } = useFormats();
   const isNarrow = useIsNarrowLayout();
   const dayCount = getDaysBetween(useToday(), date);
-  const dateText = dayCount === 0 ? t("today.countdown.isToday") : formatWeekdayDayMonth(date);
+  // A long weekday would wrap the line on most dates.
+  const weekdayAndDate = `${formatShortWeekday(date)}, ${formatDayMonth(date)}`;
+  const dateText = dayCount === 0 ? t("today.countdown.isToday") : weekdayAndDate;
 
   const texts = (
     <View style={styles.texts}>

@@ -27,7 +27,7 @@ describe("the countdown card", () => {
     await renderApp({ records: { contacts: [lena] } });
 
     expect(screen.getByRole("button", { name: "Lena turns 30" })).toHaveTextContent(
-      /Saturday, 25 April.*5days$/,
+      /Sat, 25 April.*5days$/,
     );
   });
 
@@ -101,7 +101,7 @@ describe("the countdown card", () => {
   it("omits the relation other", async () => {
     await renderApp({ records: { contacts: [{ ...lena, relation: "other" }] } });
 
-    expect(screen.getByText("Saturday, 25 April")).toBeVisible();
+    expect(screen.getByText("Sat, 25 April")).toBeVisible();
   });
 });
 
