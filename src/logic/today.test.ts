@@ -2,7 +2,7 @@ import { buildContact, buildRecords, buildSettings } from "@dev/builders";
 import { describe, expect, it } from "vitest";
 import { getBirthFields } from "./birthdays";
 import { addDays, getLocalDate } from "./dates";
-import { computeTodayModel, countDueReminders, listSectionRows } from "./today";
+import { computeTodayModel, listSectionRows } from "./today";
 
 const TODAY = "2026-04-20";
 const SECTIONS = ["belated", "dueNow", "nextSevenDays", "later"];
@@ -68,9 +68,8 @@ describe("dueNow", () => {
 
   it("gives the drawer its count", () => {
     const contacts = [-1, 0, 0, 1].map(buildContactWithBirthdayIn);
-    expect(countDueReminders(buildRecords({ settings: withoutGiftAlerts, contacts }), TODAY)).toBe(
-      2,
-    );
+    const records = buildRecords({ settings: withoutGiftAlerts, contacts });
+    expect(computeTodayModel(records, TODAY).dueNow).toHaveLength(2);
   });
 });
 

@@ -77,8 +77,3 @@ export function listSectionRows(model: TodayModel, section: TodaySection): Remin
     (reminder) => reminder.type !== "occasion" || reminder.occurrence !== model.nextOccurrence,
   );
 }
-
-/** The number on the drawer's Today entry. */
-export function countDueReminders(records: ReminderRecords, today: string): number {
-  return computeTodayModel(records, today).dueNow.length;
-}

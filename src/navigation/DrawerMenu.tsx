@@ -1,5 +1,5 @@
 import type { DrawerContentComponentProps } from "@react-navigation/drawer";
-import { type ReactNode, useMemo } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -7,9 +7,7 @@ import { BrandMark } from "@/components/BrandMark";
 import { Icon } from "@/components/ui/Icon";
 import { ThemedText } from "@/components/ui/ThemedText";
 import { Touchable } from "@/components/ui/Touchable";
-import { useReminderRecords } from "@/hooks/use-records";
-import { useToday } from "@/hooks/use-today";
-import { countDueReminders } from "@/logic/today";
+import { useTodayModel } from "@/hooks/use-today-model";
 import { applyOpacity } from "@/theme/colors";
 import { ICON_SIZE, RADIUS, SPACE } from "@/theme/metrics";
 import { useTheme } from "@/theme/use-theme";
@@ -61,9 +59,7 @@ function MenuItem({ entry, isActive, dueCount, onPress }: MenuItemProps): ReactN
 
 export function DrawerMenu({ state, navigation }: DrawerContentComponentProps): ReactNode {
   const insets = useSafeAreaInsets();
-  const records = useReminderRecords();
-  const today = useToday();
-  const dueCount = useMemo(() => countDueReminders(records, today), [records, today]);
+  const dueCount = useTodayModel().dueNow.length;
 
   function openRoute(routeName: string): void {
     navigation.closeDrawer();

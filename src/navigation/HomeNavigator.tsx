@@ -2,6 +2,7 @@ import { createDrawerNavigator } from "@react-navigation/drawer";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions } from "react-native";
+import { TodayModelProvider } from "@/components/providers/TodayModelProvider";
 import { useSettings } from "@/hooks/use-records";
 import { ContactsScreen } from "@/screens/contacts/ContactsScreen";
 import { GiftIdeasScreen } from "@/screens/gift-ideas/GiftIdeasScreen";
@@ -26,7 +27,7 @@ export function HomeNavigator(): ReactNode {
 
   if (!settings.onboarding_completed) return <OnboardingScreen />;
   return (
-    <>
+    <TodayModelProvider>
       <Drawer.Navigator
         drawerContent={(props) => <DrawerMenu {...props} />}
         screenOptions={{
@@ -45,7 +46,7 @@ export function HomeNavigator(): ReactNode {
       </Drawer.Navigator>
       <NotificationRouter />
       <PermissionPrompt />
-    </>
+    </TodayModelProvider>
   );
 }
 

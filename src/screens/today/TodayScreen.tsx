@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { type ReactNode, useMemo } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { SyncProblemBanner } from "@/components/SyncProblemBanner";
@@ -14,7 +14,7 @@ import { useFormats } from "@/hooks/use-formats";
 import { useIsNarrowLayout } from "@/hooks/use-is-narrow-layout";
 import { useReminderRecords } from "@/hooks/use-records";
 import { useToday } from "@/hooks/use-today";
-import { computeTodayModel } from "@/logic/today";
+import { useTodayModel } from "@/hooks/use-today-model";
 import { ICON_SIZE, SPACE } from "@/theme/metrics";
 import { CountdownCard } from "./CountdownCard";
 import { PermissionBanner } from "./PermissionBanner";
@@ -30,7 +30,7 @@ export function TodayScreen(): ReactNode {
   const today = useToday();
   const records = useReminderRecords();
   const markDone = useMarkDone();
-  const model = useMemo(() => computeTodayModel(records, today), [records, today]);
+  const model = useTodayModel();
   const { nextOccurrence } = model;
   const hasContacts = records.contacts.length > 0;
 
