@@ -5,7 +5,7 @@ import { memoize } from "./collections";
 // temporal-polyfill is no alternative to this module: it reads offsets with `formatToParts`, whose
 // parts Hermes on iOS labels by position. An empty era, as in its ISO 8601 format, shifts them all.
 
-const MS_PER_MINUTE = 60_000;
+export const MS_PER_MINUTE = 60_000;
 // Longer than any UTC offset, and shorter than half the interval between two clock changes.
 const OFFSET_PROBE_DISTANCE_MS = 24 * 60 * MS_PER_MINUTE;
 

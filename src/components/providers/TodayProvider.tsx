@@ -4,8 +4,7 @@ import { useSettings } from "@/hooks/use-records";
 import { useServices } from "@/hooks/use-services";
 import { TodayContext } from "@/hooks/use-today";
 import { getLocalDate } from "@/logic/dates";
-
-const MS_PER_MINUTE = 60_000;
+import { MS_PER_MINUTE } from "@/logic/time-zones";
 
 /** Reads the clock at every full minute, which covers midnight and manual clock changes. */
 export function TodayProvider({ children }: { children: ReactNode }): ReactNode {
